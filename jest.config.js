@@ -1,0 +1,36 @@
+// Every test runs under the iOS and the Android preset. Acceptance tests start the real server.
+const UNTRANSPILED_PACKAGES =
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|marked|github-slugger";
+
+function createProject(displayName, platform, overrides) {
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: "<rootDir>/test/environment.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    modulePathIgnorePatterns: ["<rootDir>/(server|android|ios)/"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
+      "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+    ],
+    ...overrides,
+  };
+}
+
+const unitTests = {
+  testMatch: ["**/*.test.ts?(x)"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(acceptance|e2e|network)/"],
+};
+
+module.exports = {
+  // A test file's first render also transpiles React Native's lazily loaded modules.
+  testTimeout: 120_000,
+  projects: [
+    createProject("ios", "ios", unitTests),
+    createProject("android", "android", unitTests),
+    createProject("acceptance", "android", {
+      testMatch: ["<rootDir>/test/acceptance/**/*.test.ts?(x)"],
+    }),
+  ],
+};

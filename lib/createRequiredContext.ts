@@ -1,0 +1,17 @@
+/** A React context that has no default value. */
+
+import { type Context, createContext, useContext } from "react";
+
+/** Returns the context and a hook that reads it. The hook throws outside a provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  context.displayName = name;
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`The ${name} context has no provider above this component`);
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}
