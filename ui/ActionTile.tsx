@@ -1,0 +1,38 @@
+// A card in a Grid that opens a screen.
+
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing, type Tone } from "@/theme";
+
+import { Card } from "./Card";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+
+interface ActionTileProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+export function ActionTile({ icon, tone, title, subtitle, onPress }: ActionTileProps): ReactNode {
+  return (
+    <Card aria-label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.tile}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {subtitle}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  texts: { gap: spacing.xxs },
+});

@@ -1,0 +1,69 @@
+// A list row that is one switch: the whole row toggles it.
+
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, withSpring, withTiming } from "react-native-reanimated";
+
+import { motion, radius, useTheme } from "@/theme";
+
+import { getDirectionSign } from "./direction";
+import { ListItemContent, type ListItemBaseProps } from "./ListItemContent";
+import { SpringPressable } from "./SpringPressable";
+
+const TRACK_WIDTH = 48;
+const TRACK_PADDING = 3;
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+
+function SwitchIndicator({ value }: { value: boolean }): ReactNode {
+  const { colors, tones } = useTheme();
+  const trackColor = value ? tones.brand.accent : colors.controlBorder;
+  const thumbOffset = value ? THUMB_TRAVEL * getDirectionSign() : 0;
+  const trackStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(trackColor, { duration: motion.durationMs }),
+  }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(thumbOffset, motion.spring) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.track, trackStyle]}>
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+    </Animated.View>
+  );
+}
+
+interface SwitchItemProps extends ListItemBaseProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchItem({
+  value,
+  onValueChange,
+  disabled,
+  ...content
+}: SwitchItemProps): ReactNode {
+  return (
+    <SpringPressable
+      role="switch"
+      aria-label={content.title}
+      aria-checked={value}
+      accessibilityHint={content.subtitle}
+      disabled={disabled}
+      onPress={() => {
+        onValueChange(!value);
+      }}
+    >
+      <ListItemContent {...content}>
+        <SwitchIndicator value={value} />
+      </ListItemContent>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: radius.pill },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill },
+});
