@@ -1,6 +1,6 @@
 """The client of the backend's /gateway routes.
 
-Replies are validated strictly, because their values become file names and input to system tools.
+Replies are validated strictly, because their values become URLs and input to system tools.
 """
 
 from collections.abc import Sequence
@@ -32,7 +32,7 @@ class PeerList(BaseModel):
     peers: list[Peer]
 
 
-class ListVersion(BaseModel):
+class ListVersion(BaseModel, frozen=True):
     category: Category
     version: Sha256
 

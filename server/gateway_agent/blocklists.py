@@ -2,17 +2,17 @@
 
 import gzip
 import hashlib
-from collections.abc import Iterator
 from pathlib import Path
+from typing import get_args
 
 from gateway_agent.api import ApiClient, BlocklistManifest, Category, ListVersion
 from gateway_agent.commands import CommandRunner
-from gateway_agent.domain_index import write_domain_index
+from gateway_agent.domain_index import (
+    format_list_records,
+    format_override_records,
+    write_domain_index,
+)
 from gateway_agent.errors import AgentError
-
-# A domain on several lists gets the first of its categories. Adult must be last: Standard mode
-# ignores that category, and would otherwise miss an adult domain that is also on another list.
-CATEGORY_PRECEDENCE: tuple[Category, ...] = ("phishing", "trackers", "ads", "adult")
 
 
 class BlocklistSynchronizer:
@@ -21,34 +21,33 @@ class BlocklistSynchronizer:
         self._state_directory = state_directory
         self._run_command = run_command
         self._applied_manifest: BlocklistManifest | None = None
-        self._downloads: dict[Category, tuple[ListVersion, str]] = {}
+        self._records_by_list: dict[ListVersion, str] = {}
 
     def update_index(self) -> None:
         """Rebuild the domain index if the manifest changed. A failure keeps the previous index."""
         manifest = self._api.fetch_manifest()
         if manifest == self._applied_manifest:
             return
-        sections = self._generate_sections(manifest)
-        write_domain_index(self._state_directory, sections, self._run_command)
+        _require_all_categories(manifest)
+
+        cached = self._records_by_list
+        self._records_by_list = {
+            entry: cached[entry] if entry in cached else self._download_records(entry)
+            for entry in manifest.lists
+        }
+        records = [*format_override_records(manifest), *self._records_by_list.values()]
+        write_domain_index(self._state_directory, records, self._run_command)
         self._applied_manifest = manifest
 
-    def _generate_sections(self, manifest: BlocklistManifest) -> Iterator[tuple[str, str]]:
-        entries = {entry.category: entry for entry in manifest.lists}
-        yield "allowed", "\n".join(manifest.allowed)
-        for category in CATEGORY_PRECEDENCE:
-            if category not in entries:
-                raise AgentError(f"the API has published no {category} list yet")
-            overrides = [item.domain for item in manifest.blocked if item.category == category]
-            yield category, "\n".join(overrides)
-            yield category, self._load_domains(entries[category])
+    def _download_records(self, entry: ListVersion) -> str:
+        content = gzip.decompress(self._api.fetch_compressed_list(entry))
+        if hashlib.sha256(content).hexdigest() != entry.version:
+            raise AgentError(f"the {entry.category} list does not match its SHA-256 version")
+        return format_list_records(entry.category, content.decode("ascii"))
 
-    def _load_domains(self, entry: ListVersion) -> str:
-        """Return the text of a list, downloading each version once."""
-        downloaded_entry, domains = self._downloads.get(entry.category, (None, ""))
-        if downloaded_entry != entry:
-            content = gzip.decompress(self._api.fetch_compressed_list(entry))
-            if hashlib.sha256(content).hexdigest() != entry.version:
-                raise AgentError(f"the {entry.category} list does not match its SHA-256 version")
-            domains = content.decode("ascii")
-            self._downloads[entry.category] = (entry, domains)
-        return domains
+
+def _require_all_categories(manifest: BlocklistManifest) -> None:
+    """An index without one category would leave the shield silently incomplete."""
+    missing = set(get_args(Category)) - {entry.category for entry in manifest.lists}
+    if missing:
+        raise AgentError(f"the API has published no list for {', '.join(sorted(missing))}")

@@ -6,9 +6,10 @@ from ipaddress import IPv4Address
 from pathlib import Path
 
 from gateway_agent.addresses import get_allowed_ips
+from gateway_agent.api import Category
 from gateway_agent.commands import run_command
 from gateway_agent.config import INTERFACE, STATE_DIRECTORY
-from gateway_agent.domain_index import write_domain_index
+from gateway_agent.domain_index import format_list_records, write_domain_index
 from tests.network.support.internet import Internet, run_ip_commands
 from tests.network.support.namespace import SERVER_DIRECTORY, Process
 from tests.network.support.wireguard import (
@@ -96,11 +97,11 @@ class Gateway:
         allowed_ips = ",".join(get_allowed_ips(IPv4Address(assigned_ip)))
         self.namespace.run("wg", "set", INTERFACE, "peer", public_key, "allowed-ips", allowed_ips)
 
-    def install_domain_index(self, categories_by_domain: dict[str, str]) -> None:
+    def install_domain_index(self, categories_by_domain: dict[str, Category]) -> None:
         """Give the resolver its lists directly, on a gateway that runs no agent."""
         write_domain_index(
             self.namespace.get_path(str(STATE_DIRECTORY)),
-            [(category, domain) for domain, category in categories_by_domain.items()],
+            map(format_list_records, categories_by_domain.values(), categories_by_domain.keys()),
             run_command,
         )
 

@@ -16,8 +16,9 @@ local UNFILTERED, FAMILY = 1, 3
 -- A query's tag is index version * TAGS_PER_VERSION + mode, with version 0 for no index.
 local TAGS_PER_VERSION = 4
 
--- Where a name and its parent domains have different verdicts, the lowest rank wins.
-local VERDICT_RANKS = { allowed = 1, phishing = 2, trackers = 3, ads = 4, adult = 5 }
+-- A name that is blocked in several categories is reported under the first.
+local STANDARD_CATEGORIES = { "phishing", "trackers", "ads" }
+local FAMILY_CATEGORIES = { "phishing", "adult", "trackers", "ads" }
 
 local PROBE_NAME = "probe.stateside.invalid"
 -- NXDOMAIN for this name tells Firefox not to enable DNS over HTTPS by default.
@@ -33,20 +34,30 @@ local function get_parent_domain(domain)
   return dot_index and domain:sub(dot_index + 1)
 end
 
--- Returns "allowed", the category that blocks `name` in `mode`, or nil.
+-- Returns "allowed", the category that blocks `name` in `mode`, or nil. Within a category, an
+-- operator's override decides, else the most specific list entry or exception.
 local function find_verdict(name, mode)
-  local best_verdict
+  local is_blocked_by = {}
   local domain = name
   while domain do
-    local verdict = domain_index.find_value(domain)
-    local rank = VERDICT_RANKS[verdict]
-    local applies = rank and (verdict ~= "adult" or mode == FAMILY)
-    if applies and (not best_verdict or rank < VERDICT_RANKS[best_verdict]) then
-      best_verdict = verdict
+    for _, rule in ipairs(domain_index.find_rules(domain)) do
+      if rule == "allowed" then
+        return "allowed"
+      end
+      local kind, category = rule:match("^(%l+):(%l+)$")
+      if kind == "override" or is_blocked_by[category] == nil then
+        is_blocked_by[category] = kind ~= "exception"
+      end
     end
     domain = get_parent_domain(domain)
   end
-  return best_verdict
+
+  for _, category in ipairs(mode == FAMILY and FAMILY_CATEGORIES or STANDARD_CATEGORIES) do
+    if is_blocked_by[category] then
+      return category
+    end
+  end
+  return nil
 end
 
 local function is_dns_over_https_host(name)
