@@ -1,9 +1,11 @@
-// Provides the active theme, and applies it to the status bar and the root view.
+/** Provides the active theme, and applies it to the status bar and the root view. */
 
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { createContext, use, useEffect, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
+
+import { createRequiredContext } from "@/lib/createRequiredContext";
 
 import { darkTheme, lightTheme, type ColorTheme } from "./themes";
 import { createTypography, type Typography } from "./typography";
@@ -19,7 +21,9 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-const ThemeContext = createContext<Theme | null>(null);
+const [ThemeContext, useTheme] = createRequiredContext<Theme>("Theme");
+
+export { useTheme };
 
 export function ThemeProvider({ mode, language, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme();
@@ -37,12 +41,4 @@ export function ThemeProvider({ mode, language, children }: ThemeProviderProps):
       {children}
     </ThemeContext>
   );
-}
-
-export function useTheme(): Theme {
-  const theme = use(ThemeContext);
-  if (theme === null) {
-    throw new Error("useTheme requires a ThemeProvider ancestor");
-  }
-  return theme;
 }

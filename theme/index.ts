@@ -1,4 +1,4 @@
-// The design system's public interface.
+/** The design system's public interface. */
 
 export { ThemeProvider, useTheme, type Theme } from "./ThemeProvider";
 export type { Tone } from "./themes";

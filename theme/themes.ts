@@ -1,4 +1,4 @@
-// The light and dark themes: one shape, with each color keyed by its use.
+/** The light and dark themes: one shape, with each color keyed by its use. */
 
 import { palette } from "./tokens";
 

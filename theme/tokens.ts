@@ -1,4 +1,4 @@
-// Raw design values. Components take colors from the themes, never from the palette.
+/** Raw design values. Components take colors from the themes, never from the palette. */
 
 export const palette = {
   white: "#FFFFFF",

@@ -1,4 +1,4 @@
-// The type scale, set in Inter for Latin and Cyrillic and in the system font for other scripts.
+/** The type scale, set in Inter for Latin and Cyrillic and in the system font for other scripts. */
 
 import type { TextStyle } from "react-native";
 
@@ -18,9 +18,10 @@ interface TextMetrics extends TextStyle {
   fontWeight: keyof typeof INTER_FAMILIES;
 }
 
-/** Each weight is its own family, so `fontWeight` is omitted: Android would fall back to Roboto. */
-function applyInter({ fontWeight, ...metrics }: TextMetrics): TextStyle {
-  return { ...metrics, fontFamily: INTER_FAMILIES[fontWeight] };
+/** Each face is its own family. With a weight or style on top, Android falls back to Roboto. */
+function applyInter({ fontWeight, fontStyle, ...metrics }: TextMetrics): TextStyle {
+  const fontFamily = fontStyle === "italic" ? "Inter-Italic" : INTER_FAMILIES[fontWeight];
+  return { ...metrics, fontFamily, fontWeight: "normal", fontStyle: "normal" };
 }
 
 /** Resets `letterSpacing`, which breaks the joins of Arabic and Devanagari. */
@@ -36,6 +37,8 @@ export type TextVariant =
   | "title"
   | "heading"
   | "article"
+  | "articleStrong"
+  | "articleEmphasis"
   | "label"
   | "body"
   | "caption"
@@ -54,6 +57,13 @@ export function createTypography(language: string): Typography {
     title: applyFont({ fontSize: 22, lineHeight: 28, fontWeight: "800", letterSpacing: -0.5 }),
     heading: applyFont({ fontSize: 17, lineHeight: 23, fontWeight: "600", letterSpacing: -0.25 }),
     article: applyFont({ fontSize: 16, lineHeight: 26, fontWeight: "400" }),
+    articleStrong: applyFont({ fontSize: 16, lineHeight: 26, fontWeight: "600" }),
+    articleEmphasis: applyFont({
+      fontSize: 16,
+      lineHeight: 26,
+      fontWeight: "400",
+      fontStyle: "italic",
+    }),
     label: applyFont({ fontSize: 15, lineHeight: 21, fontWeight: "600", letterSpacing: -0.1 }),
     body: applyFont({ fontSize: 15, lineHeight: 22, fontWeight: "400" }),
     caption: applyFont({ fontSize: 13, lineHeight: 18, fontWeight: "400" }),

@@ -1,4 +1,4 @@
-// Maps the active theme to React Navigation's, so that transitions show the page color.
+/** Maps the active theme to React Navigation's, so that transitions show the page color. */
 
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
 

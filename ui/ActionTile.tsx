@@ -1,4 +1,4 @@
-// A card in a Grid that opens a screen.
+/** A card in a Grid that opens a screen. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// A small status pill. With `onPress` it sits in a full-size touch target.
+/** A small status pill. With `onPress` it sits in a full-size touch target. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

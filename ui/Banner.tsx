@@ -1,4 +1,4 @@
-// An inline message with an optional action. Warnings and errors are announced.
+/** An inline message with an optional action. Warnings and errors are announced. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

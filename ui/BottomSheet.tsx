@@ -1,4 +1,4 @@
-// A sheet for choices and short explanations. Dragging its header down closes it.
+/** A sheet for choices and short explanations. Dragging its header down closes it. */
 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-// The Stateside mark, a shield with one star. The paths are those of assets/brand/mark.svg.
+/** The Stateside mark, a shield with one star. The paths are those of assets/brand/mark.svg. */
 
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";

@@ -1,4 +1,4 @@
-// A labelled button: solid (primary), tinted (secondary) or text only.
+/** A labelled button: solid (primary), tinted (secondary) or text only. */
 
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";

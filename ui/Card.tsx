@@ -1,4 +1,4 @@
-// A bordered surface, optionally tinted with a tone or pressable as a whole.
+/** A bordered surface, optionally tinted with a tone or pressable as a whole. */
 
 import type { ReactNode } from "react";
 import {

@@ -1,4 +1,4 @@
-// Filter chips, of which one is selected. They wrap, so that no option is off screen.
+/** Filter chips, of which one is selected. They wrap, so that no option is off screen. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

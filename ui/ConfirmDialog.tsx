@@ -1,4 +1,4 @@
-// Asks for confirmation before an action that is hard to undo.
+/** Asks for confirmation before an action that is hard to undo. */
 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-// Tells modals and announcements, which no view can cover, that the app's content is hidden.
+/** Tells modals and announcements, which no view can cover, that the app's content is hidden. */
 
 import { createContext } from "react";
 

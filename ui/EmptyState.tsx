@@ -1,4 +1,4 @@
-// Takes the place of missing content: says what is missing and what to do next.
+/** Takes the place of missing content: says what is missing and what to do next. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// Takes the place of content that failed to load, and offers a retry.
+/** Takes the place of content that failed to load, and offers a retry. */
 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

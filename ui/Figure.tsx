@@ -1,4 +1,4 @@
-// Big numerals with their labels: one in a tile, or several in a row.
+/** Big numerals with their labels: one in a tile, or several in a row. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

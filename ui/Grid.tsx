@@ -1,4 +1,4 @@
-// Lays tiles out in two equal columns, or in one when text is large.
+/** Lays tiles out in two equal columns, or in one when text is large. */
 
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

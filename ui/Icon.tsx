@@ -1,4 +1,4 @@
-// A Material Community icon. Icons are decorative: the control around one carries the label.
+/** A Material Community icon. Icons are decorative: the control around one carries the label. */
 
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactNode } from "react";

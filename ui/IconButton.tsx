@@ -1,4 +1,4 @@
-// A button that shows only an icon; `label` is its accessible name.
+/** A button that shows only an icon; `label` is its accessible name. */
 
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-// An icon in a tinted rounded square.
+/** An icon in a tinted rounded square. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

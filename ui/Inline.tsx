@@ -1,4 +1,4 @@
-// A row that wraps, for badges and small buttons.
+/** A row that wraps, for badges and small buttons. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// The outlined text input that TextField and SearchField share.
+/** The outlined text input that TextField and SearchField share. */
 
 import { useState, type ReactNode, type Ref } from "react";
 import { I18nManager, StyleSheet, TextInput, View, type TextInputProps } from "react-native";

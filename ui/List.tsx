@@ -1,4 +1,4 @@
-// Rows in a card with dividers between them.
+/** Rows in a card with dividers between them. */
 
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";

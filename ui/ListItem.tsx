@@ -1,4 +1,4 @@
-// A list row that shows information or, with `onPress`, opens something.
+/** A list row that shows information or, with `onPress`, opens something. */
 
 import type { ReactNode } from "react";
 import { View } from "react-native";

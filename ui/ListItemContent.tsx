@@ -1,4 +1,4 @@
-// The layout that all list rows share: icon, title over subtitle, then the row's own controls.
+/** The layout that all list rows share: icon, title over subtitle, then the row's own controls. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,5 +1,7 @@
-// The dimmed system window behind sheets and dialogs. The scrim, Android's back button and
-// VoiceOver's escape gesture all call `onClose`.
+/**
+ * The dimmed system window behind sheets and dialogs. The scrim, Android's back button and
+ * VoiceOver's escape gesture all call `onClose`.
+ */
 
 import { use, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal as NativeModal, Pressable, StyleSheet } from "react-native";

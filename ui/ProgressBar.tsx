@@ -1,4 +1,4 @@
-// A horizontal bar that fills from the start edge.
+/** A horizontal bar that fills from the start edge. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// A circular progress indicator around its children. It fills in the reading direction.
+/** A circular progress indicator around its children. It fills in the reading direction. */
 
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

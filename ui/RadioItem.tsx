@@ -1,4 +1,4 @@
-// A list row that is one option of a single choice.
+/** A list row that is one option of a single choice. */
 
 import type { ReactNode } from "react";
 

@@ -1,4 +1,4 @@
-// Pull to refresh in the theme's colors.
+/** Pull to refresh in the theme's colors. */
 
 import type { ReactNode } from "react";
 import { RefreshControl as NativeRefreshControl, type RefreshControlProps } from "react-native";

@@ -1,4 +1,4 @@
-// Screen containers: a tab with its large title, and a pushed screen with its back button.
+/** Screen containers: a tab with its large title, and a pushed screen with its back button. */
 
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-// What all screens share: safe areas, keyboard avoidance, scrolling and a pinned footer.
+/** What all screens share: safe areas, keyboard avoidance, scrolling and a pinned footer. */
 
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
@@ -38,7 +38,7 @@ export function ScreenLayout({
   onRefresh,
   footer,
   children,
-}: ScreenContentProps & { header: ReactNode }): ReactNode {
+}: ScreenContentProps & { header?: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();

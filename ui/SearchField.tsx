@@ -1,4 +1,4 @@
-// A search input with a button that clears it.
+/** A search input with a button that clears it. */
 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

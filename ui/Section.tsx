@@ -1,4 +1,4 @@
-// A group of content under a small uppercase heading, with an optional note below.
+/** A group of content under a small uppercase heading, with an optional note below. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// Two or three equal options on one track. They stack when text is large.
+/** Two or three equal options on one track. They stack when text is large. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

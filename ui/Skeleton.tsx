@@ -1,4 +1,4 @@
-// Pulsing placeholders in the shape of content that is loading.
+/** Pulsing placeholders in the shape of content that is loading. */
 
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,7 @@
-// The base of every control: compresses on a spring while pressed, with a haptic on release.
-// Reanimated skips the spring when the system's reduce motion setting is on.
+/**
+ * The base of every control: compresses on a spring while pressed, with a haptic on release.
+ * Reanimated skips the spring when the system's reduce motion setting is on.
+ */
 
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";

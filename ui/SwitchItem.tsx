@@ -1,4 +1,4 @@
-// A list row that is one switch: the whole row toggles it.
+/** A list row that is one switch: the whole row toggles it. */
 
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-// Text in the theme's type scale and colors.
+/** Text in the theme's type scale and colors. */
 
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";

@@ -1,4 +1,4 @@
-// A labelled form field with its error or hint below, and a reveal button for passwords.
+/** A labelled form field with its error or hint below, and a reveal button for passwords. */
 
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,11 +1,14 @@
-// Brief feedback at the top of the screen, clear of the keyboard and the tab bar.
-// A new toast replaces the current one.
+/**
+ * Brief feedback at the top of the screen, clear of the keyboard and the tab bar.
+ * A new toast replaces the current one.
+ */
 
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { createRequiredContext } from "@/lib/createRequiredContext";
 import { motion, radius, sizes, spacing, useTheme, type Tone } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -23,7 +26,9 @@ interface ToastProps {
 
 type ShowToast = (message: string, tone?: Tone) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const [ToastContext, useToast] = createRequiredContext<ShowToast>("Toast");
+
+export { useToast };
 
 function Toast({ message, tone }: ToastProps): ReactNode {
   const { accent, onAccent } = useTheme().tones[tone];
@@ -66,14 +71,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {toast !== null && <Toast {...toast} />}
     </ToastContext>
   );
-}
-
-export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
-  if (showToast === null) {
-    throw new Error("useToast requires a ToastProvider ancestor");
-  }
-  return showToast;
 }
 
 const styles = StyleSheet.create({

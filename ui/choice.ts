@@ -1,4 +1,4 @@
-// The props of a control that selects one of several values.
+/** The props of a control that selects one of several values. */
 
 export interface ChoiceProps<Value extends string> {
   /** The accessible name of the group. */

@@ -1,4 +1,4 @@
-// Helpers for what React Native does not mirror by itself in a right-to-left layout.
+/** Helpers for what React Native does not mirror by itself in a right-to-left layout. */
 
 import { I18nManager } from "react-native";
 

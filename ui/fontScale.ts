@@ -1,4 +1,4 @@
-// Limits and breakpoints for the system's text size setting.
+/** Limits and breakpoints for the system's text size setting. */
 
 import { useWindowDimensions } from "react-native";
 

@@ -1,4 +1,4 @@
-// The component kit. Screens and features import from here and restyle nothing.
+/** The component kit. Screens and features import from here and restyle nothing. */
 
 export { ActionTile } from "./ActionTile";
 export { Badge } from "./Badge";
@@ -13,6 +13,7 @@ export { ContentHiddenContext } from "./ContentHiddenContext";
 export { getDirectionSign, isolateLeftToRight } from "./direction";
 export { EmptyState } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
+export { ExpandableItem } from "./ExpandableItem";
 export { FigureRow, FigureTile } from "./Figure";
 export { useIsLargeText } from "./fontScale";
 export { Grid } from "./Grid";
@@ -27,7 +28,7 @@ export { ProgressRing } from "./ProgressRing";
 export { RadioItem } from "./RadioItem";
 export { RefreshControl } from "./RefreshControl";
 export { Screen, TabScreen } from "./Screen";
-export { useScreenContentStyle } from "./ScreenLayout";
+export { ScreenLayout, useScreenContentStyle } from "./ScreenLayout";
 export { SearchField } from "./SearchField";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";

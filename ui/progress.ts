@@ -1,4 +1,4 @@
-// Value handling that the progress ring and bar share.
+/** Value handling that the progress ring and bar share. */
 
 import type { AccessibilityProps } from "react-native";
 

@@ -1,4 +1,4 @@
-// The icon of each tone, so that a status never relies on color alone.
+/** The icon of each tone, so that a status never relies on color alone. */
 
 import type { Tone } from "@/theme";
 

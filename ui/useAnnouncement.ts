@@ -1,4 +1,4 @@
-// Speaks changes that a screen reader would otherwise miss.
+/** Speaks changes that a screen reader would otherwise miss. */
 
 import { use, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";

@@ -1,4 +1,4 @@
-// Reports a failed action in a toast, in the user's language.
+/** Reports a failed action in a toast, in the user's language. */
 
 import { useCallback } from "react";
 
