@@ -1,0 +1,36 @@
+/** Delivers alerts while the app runs. */
+
+import { useCallback, useEffect, useRef } from "react";
+
+import { useNotificationPermission } from "@/features/notifications/useNotificationPermission";
+import { logError } from "@/lib/errors";
+import { useServices } from "@/services/ServicesContext";
+
+import { deliverAlerts } from "./deliverAlerts";
+
+/**
+ * Delivers at start-up, when the permission changes and on each return to the foreground.
+ * Returns a function that queues another delivery.
+ */
+export function useAlertDelivery(): () => void {
+  const services = useServices();
+  const { status: permissionStatus } = useNotificationPermission();
+  const lastDelivery = useRef(Promise.resolve());
+
+  // Deliveries run serially, so that two of them never fetch and show the same alert.
+  const enqueueDelivery = useCallback(() => {
+    lastDelivery.current = lastDelivery.current
+      .then(() => deliverAlerts(services))
+      .catch((error: unknown) => logError("Delivering alerts", error));
+  }, [services]);
+
+  useEffect(() => {
+    if (permissionStatus === "loading") return undefined;
+    enqueueDelivery();
+    return services.appState.onChange((status) => {
+      if (status === "active") enqueueDelivery();
+    });
+  }, [enqueueDelivery, permissionStatus, services]);
+
+  return enqueueDelivery;
+}

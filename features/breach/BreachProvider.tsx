@@ -1,0 +1,26 @@
+/** Provides the store of checked addresses. */
+
+import type { PropsWithChildren, ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { createRequiredContext } from "@/lib/createRequiredContext";
+import { StoreProvider } from "@/services/state/StoreProvider";
+
+import { type AddressStore, createAddressStore } from "./addressStore";
+
+const [BreachContext, useAddressStore] = createRequiredContext<AddressStore>("Breach");
+
+export { useAddressStore };
+
+export function BreachProvider({ children }: PropsWithChildren): ReactNode {
+  return (
+    <StoreProvider context={BreachContext} createStore={createAddressStore}>
+      {children}
+    </StoreProvider>
+  );
+}
+
+/** Undefined if the check was made on another phone or before the last sign-out. */
+export function useCheckedEmail(checkId: string): string | undefined {
+  return useStore(useAddressStore(), (state) => state.emailByCheckId[checkId]);
+}

@@ -1,0 +1,61 @@
+/** The result of the check that was just made, then the other saved results. */
+
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isNetworkError } from "@/lib/errors";
+import { Banner, Card, EmptyState, ErrorState, Section, SkeletonRows } from "@/ui";
+
+import { CheckCard } from "./CheckCard";
+import { type BreachCheck, useBreachChecks } from "./useBreachChecks";
+
+interface CheckResultsProps {
+  newCheck: BreachCheck | null;
+  onNewCheckDeleted: () => void;
+}
+
+export function CheckResults({ newCheck, onNewCheckDeleted }: CheckResultsProps): ReactNode {
+  const { t } = useTranslation(["breach", "ui"]);
+  const { data, error, isPending, refetch } = useBreachChecks();
+  const checks = data?.checks ?? [];
+  const otherChecks = checks.filter(({ id }) => id !== newCheck?.id);
+  const hasOnlyNewCheck = newCheck !== null && data !== undefined && otherChecks.length === 0;
+
+  return (
+    <>
+      {newCheck && (
+        <CheckCard
+          isNew
+          check={checks.find(({ id }) => id === newCheck.id) ?? newCheck}
+          onDeleted={onNewCheckDeleted}
+        />
+      )}
+      {!hasOnlyNewCheck && (
+        <Section title={t("saved.title")}>
+          {isPending && <SkeletonRows rowCount={2} />}
+          {error && !data && <ErrorState offline={isNetworkError(error)} onRetry={refetch} />}
+          {error && data && (
+            <Banner
+              tone="neutral"
+              icon="cloud-off-outline"
+              message={t("saved.outdated")}
+              action={{ label: t("ui:retry"), onPress: refetch }}
+            />
+          )}
+          {data?.checks.length === 0 && (
+            <Card padded={false}>
+              <EmptyState
+                icon="email-search-outline"
+                title={t("saved.emptyTitle")}
+                message={t("saved.emptyMessage")}
+              />
+            </Card>
+          )}
+          {otherChecks.map((check) => (
+            <CheckCard key={check.id} check={check} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

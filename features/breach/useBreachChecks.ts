@@ -1,0 +1,104 @@
+/** The account's saved breach checks, and the requests that change them. */
+
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import type { ApiSchemas } from "@/services/api/client";
+import { unwrapResponse } from "@/services/api/errors";
+import { queryKeys } from "@/services/api/queryKeys";
+import { useServices } from "@/services/ServicesContext";
+import { useErrorToast } from "@/ui";
+
+import { removeAddresses, saveAddress } from "./addressStore";
+import { useAddressStore } from "./BreachProvider";
+
+export type BreachCheck = ApiSchemas["BreachCheckResponse"];
+type BreachCheckList = ApiSchemas["BreachCheckListResponse"];
+
+/** Applies a confirmed change at once, so that a failed refetch cannot show an outdated result. */
+function updateCachedChecks(
+  queryClient: QueryClient,
+  update: (checks: BreachCheck[]) => BreachCheck[],
+): void {
+  queryClient.setQueryData<BreachCheckList>(
+    queryKeys.breachChecks,
+    (list) => list && { ...list, checks: update(list.checks) },
+  );
+  void queryClient.invalidateQueries({ queryKey: queryKeys.breachChecks });
+}
+
+export function useBreachChecks(): UseQueryResult<BreachCheckList> {
+  const { api } = useServices();
+  const addressStore = useAddressStore();
+
+  return useQuery({
+    queryKey: queryKeys.breachChecks,
+    queryFn: async () => {
+      // Read before the request, so that the address of a check made meanwhile is not removed.
+      const storedIds = Object.keys(addressStore.getState().emailByCheckId);
+      const list = await unwrapResponse(api.GET("/breach/checks"));
+      const deletedIds = storedIds.filter((id) => !list.checks.some((check) => check.id === id));
+      await removeAddresses(addressStore, deletedIds);
+      return list;
+    },
+  });
+}
+
+export function useCheckAddress(): (email: string) => Promise<BreachCheck> {
+  const { api } = useServices();
+  const addressStore = useAddressStore();
+  const queryClient = useQueryClient();
+  const showErrorToast = useErrorToast();
+
+  return async (email) => {
+    const check = await unwrapResponse(api.POST("/breach/check", { body: { email } }));
+    await saveAddress(addressStore, check.id, email).catch(showErrorToast);
+    updateCachedChecks(queryClient, (checks) => [
+      check,
+      ...checks.filter(({ id }) => id !== check.id),
+    ]);
+    return check;
+  };
+}
+
+export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, Error, boolean> {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const params = { path: { check_id: checkId } };
+
+  return useMutation({
+    mutationFn: (watch: boolean) =>
+      unwrapResponse(api.PATCH("/breach/checks/{check_id}", { params, body: { watch } })),
+    onSuccess: (updatedCheck) =>
+      updateCachedChecks(queryClient, (checks) =>
+        checks.map((check) => (check.id === checkId ? updatedCheck : check)),
+      ),
+    onError: useErrorToast(),
+  });
+}
+
+export function useDeleteCheck(
+  checkId: string,
+  onDeleted?: () => void,
+): UseMutationResult<void, Error, void> {
+  const { api } = useServices();
+  const addressStore = useAddressStore();
+  const queryClient = useQueryClient();
+  const params = { path: { check_id: checkId } };
+
+  return useMutation({
+    mutationFn: async () => {
+      await unwrapResponse(api.DELETE("/breach/checks/{check_id}", { params }));
+      onDeleted?.();
+      updateCachedChecks(queryClient, (checks) => checks.filter(({ id }) => id !== checkId));
+      await removeAddresses(addressStore, [checkId]);
+    },
+    onError: useErrorToast(),
+  });
+}
