@@ -1,15 +1,30 @@
 // The Expo configuration, from which `expo prebuild` generates android/ and ios/.
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
 const APPLICATION_ID = "com.stateside.vpn";
 const BUILD_NUMBER = 1;
 
-const BRAND_COLOR = "#1D5FD6";
-const LIGHT_BACKGROUND_COLOR = "#F3F5F9";
-const DARK_BACKGROUND_COLOR = "#0A1224";
+const BRAND_COLOR = "#1560E0";
+const LIGHT_BACKGROUND_COLOR = "#F2F5F9";
+const DARK_BACKGROUND_COLOR = "#081426";
 
-// prettier-ignore
-const LANGUAGES = ["en", "es", "fr", "de", "it", "pt", "ja", "zh", "ko", "ar", "ru", "hi", "nl"];
+/** The text of the Face ID permission prompt, in each language of the app. */
+const FACE_ID_DESCRIPTIONS = {
+  en: "Stateside uses Face ID to unlock the app.",
+  es: "Stateside usa Face ID para desbloquear la app.",
+  fr: "Stateside utilise Face ID pour déverrouiller l’app.",
+  de: "Stateside verwendet Face ID, um die App zu entsperren.",
+  it: "Stateside usa Face ID per sbloccare l’app.",
+  pt: "O Stateside usa o Face ID para desbloquear o app.",
+  ja: "Statesideはアプリのロック解除にFace IDを使用します。",
+  "zh-Hans": "Stateside 使用面容 ID 解锁应用。",
+  ko: "Stateside는 앱 잠금을 해제할 때 Face ID를 사용합니다.",
+  ar: "يستخدم Stateside ميزة Face ID لفتح قفل التطبيق.",
+  ru: "Stateside использует Face ID для разблокировки приложения.",
+  hi: "Stateside ऐप को अनलॉक करने के लिए Face ID का उपयोग करता है।",
+  nl: "Stateside gebruikt Face ID om de app te ontgrendelen.",
+};
 
 /** Permissions that the template and libraries declare for features that the app does not use. */
 const BLOCKED_PERMISSIONS = [
@@ -39,6 +54,34 @@ const BLOCKED_PERMISSIONS = [
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
+/** docs/store-listing.md explains each data type. The Go runtime calls both kinds of API. */
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: [
+    "EmailAddress",
+    "Name",
+    "UserID",
+    "DeviceID",
+    "PurchaseHistory",
+    "OtherDataTypes",
+  ].map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
+      NSPrivacyAccessedAPITypeReasons: ["C617.1"],
+    },
+    {
+      NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategorySystemBootTime",
+      NSPrivacyAccessedAPITypeReasons: ["35F9.1"],
+    },
+  ],
+};
+
 /** What a JavaScript bundle needs. dev/ reuses it, so it has no path and reads no setting. */
 export const baseConfig: ExpoConfig = {
   name: "Stateside",
@@ -49,7 +92,7 @@ export const baseConfig: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export interface ReleaseSettings {
+interface ReleaseSettings {
   apiUrl: string | undefined;
   supportEmail: string | undefined;
 }
@@ -76,12 +119,26 @@ export function readReleaseSettings(
   return { apiUrl, supportEmail };
 }
 
+/** expo-notifications adds the push entitlement, but the app shows only local notifications. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
+}
+
 export default function createConfig(): ExpoConfig {
-  return {
+  return removePushEntitlement({
     ...baseConfig,
     platforms: ["android", "ios"],
     icon: "./assets/images/icon.png",
     extra: readReleaseSettings(process.env),
+    locales: Object.fromEntries(
+      Object.entries(FACE_ID_DESCRIPTIONS).map(([language, description]) => [
+        language,
+        { ios: { NSFaceIDUsageDescription: description } },
+      ]),
+    ),
     android: {
       package: APPLICATION_ID,
       versionCode: BUILD_NUMBER,
@@ -89,7 +146,7 @@ export default function createConfig(): ExpoConfig {
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: "./assets/images/adaptive-icon.png",
-        monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
+        monochromeImage: "./assets/images/monochrome-icon.png",
         backgroundColor: BRAND_COLOR,
       },
     },
@@ -97,27 +154,32 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(BUILD_NUMBER),
       appleTeamId: process.env.STATESIDE_APPLE_TEAM_ID,
+      deploymentTarget: "16.4",
+      entitlements: {
+        "com.apple.developer.networking.networkextension": ["packet-tunnel-provider"],
+        "com.apple.developer.networking.wifi-info": true,
+        "com.apple.security.application-groups": [`group.${APPLICATION_ID}`],
+      },
+      privacyManifests: PRIVACY_MANIFEST,
     },
     plugins: [
+      "@bacons/apple-targets",
       // Android 10 is the first version that can report lockdown and keep a VPN unmetered.
       ["expo-build-properties", { android: { minSdkVersion: 29 } }],
       "expo-background-task",
-      [
-        "expo-local-authentication",
-        { faceIDPermission: "Stateside uses Face ID to unlock the app." },
-      ],
-      ["expo-localization", { supportedLocales: LANGUAGES }],
+      ["expo-local-authentication", { faceIDPermission: FACE_ID_DESCRIPTIONS.en }],
+      ["expo-localization", { supportedLocales: Object.keys(FACE_ID_DESCRIPTIONS) }],
       ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR }],
       "expo-secure-store",
       [
         "expo-splash-screen",
         {
           image: "./assets/images/splash-icon.png",
-          imageWidth: 160,
+          imageWidth: 120,
           backgroundColor: LIGHT_BACKGROUND_COLOR,
           dark: { backgroundColor: DARK_BACKGROUND_COLOR },
         },
       ],
     ],
-  };
+  });
 }
