@@ -2,6 +2,13 @@
 const UNTRANSPILED_PACKAGES =
   "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|marked|github-slugger";
 
+function createTransform(caller) {
+  return [
+    "babel-jest",
+    { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", ...caller } },
+  ];
+}
+
 function createProject(displayName, platform, overrides) {
   return {
     displayName,
@@ -10,6 +17,11 @@ function createProject(displayName, platform, overrides) {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     modulePathIgnorePatterns: ["<rootDir>/(server|android|ios)/"],
+    // As in a build, React Compiler processes the app's source and no package.
+    transform: {
+      "/node_modules/.+\\.[jt]sx?$": createTransform({ platform }),
+      "\\.[jt]sx?$": createTransform({ platform, supportsReactCompiler: true }),
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES})`,
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
@@ -31,6 +43,8 @@ module.exports = {
     createProject("android", "android", unitTests),
     createProject("acceptance", "android", {
       testMatch: ["<rootDir>/test/acceptance/**/*.test.ts?(x)"],
+      globalSetup: "<rootDir>/test/acceptance/globalSetup.ts",
+      globalTeardown: "<rootDir>/test/acceptance/globalTeardown.ts",
     }),
   ],
 };

@@ -11,8 +11,12 @@ export class AppError extends Error {
   }
 }
 
+export function getErrorCode(error: unknown): string {
+  return error instanceof AppError ? error.code : "unknown";
+}
+
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof AppError && codes.includes(error.code);
+  return codes.includes(getErrorCode(error));
 }
 
 /** Whether a request failed without any response from the API. */

@@ -1,40 +1,56 @@
-/** Keeps the sign-in's tokens in secure storage and refreshes them. */
+/** Keeps the sign-in's tokens in secure storage, refreshes them, and records why a sign-in ended. */
 
 import { jwtDecode } from "jwt-decode";
 import createClient from "openapi-fetch";
 import { z } from "zod";
 
-import { logError } from "@/lib/errors";
+import { AppError, logError } from "@/lib/errors";
 
 import { ApiError, unwrapResponse } from "./api/errors";
 import type { paths } from "./api/schema.generated";
 import { type Fetch, sendRequest } from "./api/transport";
 import type { StorageService } from "./storage.service";
 
-const STORAGE_KEY = "tokens";
+const STORAGE_KEY = "session";
 
 /** An access token with less than this time left is refreshed before it is used. */
 const EXPIRY_MARGIN_MS = 30_000;
 
 const tokensSchema = z.object({ access_token: z.string(), refresh_token: z.string() });
+const sessionSchema = z.object({
+  tokens: tokensSchema.optional(),
+  endReason: z.string().optional(),
+});
+
 export type Tokens = z.infer<typeof tokensSchema>;
+type Session = z.infer<typeof sessionSchema>;
 
 export interface SessionService {
-  hasTokens: () => Promise<boolean>;
-  saveTokens: (tokens: Tokens) => Promise<void>;
-  clearTokens: () => Promise<void>;
+  isSignedIn: () => Promise<boolean>;
+  startSession: (tokens: Tokens) => Promise<void>;
+  /** Rejects when signed out. */
+  getAccountId: () => Promise<string>;
   /** An unexpired access token, or null when signed out. Rejects if a refresh gets no answer. */
   getAccessToken: () => Promise<string | null>;
   /** Replaces `rejectedToken`; concurrent callers share one request. Null if the sign-in ended. */
   refreshAccessToken: (rejectedToken: string) => Promise<string | null>;
-  /** Calls `listener` with the API's error code when it refuses the refresh token. */
-  onUnauthorized: (listener: (code: string) => void) => () => void;
+  /** Discards the tokens. `reason` is `signed_out` or the error code that the API gave. */
+  endSession: (reason: string) => Promise<void>;
+  /** Also fires when the API refuses the refresh token, and never for a network error. */
+  onSessionEnd: (listener: (reason: string) => void) => () => void;
+  /** The reason stays stored until `clearEndReason`, so an interrupted clean-up can resume. */
+  getEndReason: () => Promise<string | null>;
+  clearEndReason: () => Promise<void>;
 }
 
-interface SessionOptions {
+export interface SessionOptions {
   apiUrl: string;
   fetch: Fetch;
   secureStorage: StorageService;
+}
+
+export function decodeAccountId(tokens: Tokens): string {
+  return jwtDecode<{ sub: string }>(tokens.access_token).sub;
 }
 
 function isExpired(accessToken: string): boolean {
@@ -56,72 +72,83 @@ export function createSessionService({
     baseUrl: apiUrl,
     fetch: (request) => sendRequest(fetch, request),
   });
-  const listeners = new Set<(code: string) => void>();
+  const listeners = new Set<(reason: string) => void>();
   /** Undefined until secure storage has been read. */
-  let tokens: Tokens | null | undefined;
+  let session: Session | undefined;
   let pendingRefresh: Promise<void> | null = null;
 
-  async function loadTokens(): Promise<Tokens | null> {
-    if (tokens !== undefined) return tokens;
+  async function loadSession(): Promise<Session> {
+    if (session) return session;
     try {
       const text = await secureStorage.getItem(STORAGE_KEY);
-      const storedTokens = text === null ? null : tokensSchema.parse(JSON.parse(text));
-      tokens ??= storedTokens;
-      return tokens;
+      session ??= sessionSchema.parse(JSON.parse(text ?? "{}"));
+      return session;
     } catch (error) {
       logError(`Loading "${STORAGE_KEY}"`, error);
-      return null;
+      return {};
     }
   }
 
-  async function saveTokens({ access_token, refresh_token }: Tokens): Promise<void> {
-    tokens = { access_token, refresh_token };
-    await secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
+  function saveSession(nextSession: Session): Promise<void> {
+    session = nextSession;
+    return secureStorage.setItem(STORAGE_KEY, JSON.stringify(nextSession));
   }
 
-  async function clearTokens(): Promise<void> {
-    tokens = null;
-    await secureStorage.removeItem(STORAGE_KEY);
+  async function endSession(endReason: string): Promise<void> {
+    try {
+      await saveSession({ endReason });
+    } finally {
+      for (const listener of listeners) listener(endReason);
+    }
   }
 
-  /** Discards the response if a sign-out or sign-in replaced `staleTokens` in the meantime. */
+  /** Ignores the response if a sign-out or sign-in replaced `staleTokens` in the meantime. */
   async function refreshTokens(staleTokens: Tokens): Promise<void> {
     try {
       const body = { refresh_token: staleTokens.refresh_token };
-      const freshTokens = await unwrapResponse(anonymousClient.POST("/auth/refresh", { body }));
-      if (tokens === staleTokens) await saveTokens(freshTokens);
+      const tokens = await unwrapResponse(anonymousClient.POST("/auth/refresh", { body }));
+      if (session?.tokens === staleTokens) await saveSession({ tokens });
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
-      if (tokens !== staleTokens) return;
-      await clearTokens();
-      for (const listener of listeners) listener(error.code);
+      if (session?.tokens === staleTokens) await endSession(error.code);
     }
   }
 
   async function refreshAccessToken(rejectedToken: string): Promise<string | null> {
-    const currentTokens = await loadTokens();
-    if (currentTokens?.access_token === rejectedToken) {
-      pendingRefresh ??= refreshTokens(currentTokens).finally(() => {
+    const { tokens } = await loadSession();
+    if (tokens?.access_token === rejectedToken) {
+      pendingRefresh ??= refreshTokens(tokens).finally(() => {
         pendingRefresh = null;
       });
       await pendingRefresh;
     }
-    return tokens?.access_token ?? null;
+    return session?.tokens?.access_token ?? null;
   }
 
   return {
-    hasTokens: async () => (await loadTokens()) !== null,
-    saveTokens,
-    clearTokens,
+    isSignedIn: async () => (await loadSession()).tokens !== undefined,
+    startSession: (tokens) => saveSession({ tokens }),
+    getAccountId: async () => {
+      const { tokens } = await loadSession();
+      if (!tokens) throw new AppError("unauthorized", "getAccountId requires a sign-in");
+      return decodeAccountId(tokens);
+    },
     getAccessToken: async () => {
-      const accessToken = (await loadTokens())?.access_token;
+      const accessToken = (await loadSession()).tokens?.access_token;
       if (accessToken === undefined) return null;
       return isExpired(accessToken) ? refreshAccessToken(accessToken) : accessToken;
     },
     refreshAccessToken,
-    onUnauthorized: (listener) => {
+    endSession,
+    onSessionEnd: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    getEndReason: async () => (await loadSession()).endReason ?? null,
+    clearEndReason: async () => {
+      if ((await loadSession()).tokens) return;
+      session = {};
+      await secureStorage.removeItem(STORAGE_KEY);
     },
   };
 }

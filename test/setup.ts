@@ -15,3 +15,9 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 const ASYNC_QUERY_TIMEOUT_MS = 15_000;
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+
+// Tests cause failures on purpose, so the lines of `logError` are dropped. Other warnings print.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/ failed: \w+$/.test(String(message))) printWarning(message, ...details);
+};

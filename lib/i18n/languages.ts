@@ -18,6 +18,7 @@ export const LANGUAGE_NAMES = {
 } as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
+export type Direction = "ltr" | "rtl";
 
 export const DEFAULT_LANGUAGE: Language = "en";
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
@@ -32,6 +33,6 @@ export function matchLanguage(languageTags: string[]): Language {
   return DEFAULT_LANGUAGE;
 }
 
-export function isRightToLeft(language: Language): boolean {
-  return language === "ar";
+export function getLanguageDirection(language: Language): Direction {
+  return language === "ar" ? "rtl" : "ltr";
 }

@@ -1,6 +1,6 @@
 /** Provides the TanStack Query client, and renders its children once the offline cache is loaded. */
 
-import { focusManager, QueryClient, useIsRestoring } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryClient, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 
@@ -13,7 +13,7 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // A request is always attempted, once, so that a screen shows its error and Retry promptly.
-      queries: { networkMode: "always", retry: false, gcTime: Infinity },
+      queries: { networkMode: "always", retry: false, refetchOnReconnect: true, gcTime: Infinity },
       // Mutation variables hold passwords, so they are dropped as soon as their screen closes.
       mutations: { networkMode: "always", gcTime: 0 },
     },
@@ -28,13 +28,17 @@ export function QueryProvider({
   offlineQueries,
   children,
 }: PropsWithChildren<{ offlineQueries: OfflineQuery[] }>): ReactNode {
-  const { appState, storage } = useServices();
+  const { appState, network, storage } = useServices();
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage, offlineQueries));
 
   useEffect(
     () => appState.onChange((status) => focusManager.setFocused(status === "active")),
     [appState],
+  );
+  useEffect(
+    () => network.onChange((isConnected) => onlineManager.setOnline(isConnected)),
+    [network],
   );
 
   useWipeHandler(async () => {

@@ -13,7 +13,7 @@ export class ApiError extends AppError {
   constructor(status: number, body: unknown) {
     // A proxy in front of the API sends its own error pages.
     const error = errorBodySchema.safeParse(body).data?.error;
-    super(error?.code ?? "server_unavailable", error?.message ?? `HTTP status ${status}`);
+    super(error?.code ?? "service_unavailable", error?.message ?? `HTTP status ${status}`);
     this.name = "ApiError";
     this.status = status;
   }

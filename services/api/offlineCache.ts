@@ -44,6 +44,22 @@ function parseEntries(text: string): Entries {
   }
 }
 
+/** The persister writes after each event of any query, even one that is not in the cache. */
+function skipUnchangedWrites(storage: StorageService): StorageService {
+  let storedText: string | null = null;
+  return {
+    getItem: (key) => storage.getItem(key),
+    setItem: async (key, text) => {
+      if (text !== storedText) await storage.setItem(key, text);
+      storedText = text;
+    },
+    removeItem: (key) => {
+      storedText = null;
+      return storage.removeItem(key);
+    },
+  };
+}
+
 export function createPersistOptions(
   storage: StorageService,
   offlineQueries: OfflineQuery[],
@@ -65,7 +81,7 @@ export function createPersistOptions(
   return {
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
-      storage,
+      storage: skipUnchangedWrites(storage),
       key: STORAGE_KEY,
       serialize: serializeCache,
       deserialize: deserializeCache,

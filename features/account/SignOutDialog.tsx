@@ -1,0 +1,49 @@
+/** Confirms a sign-out, which removes this phone from the account. Mount it to open it. */
+
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useDisconnectAndWait } from "@/features/tunnel/useDisconnectAndWait";
+import { unwrapResponse } from "@/services/api/errors";
+import { useServices } from "@/services/ServicesContext";
+import { Banner, ConfirmDialog, useErrorToast } from "@/ui";
+
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation("account");
+  const { api, session } = useServices();
+  const disconnectAndWait = useDisconnectAndWait();
+  const showErrorToast = useErrorToast();
+
+  function signOutLocally(): void {
+    session.endSession("signed_out").catch(showErrorToast);
+  }
+
+  const {
+    mutate: signOut,
+    isPending,
+    isError,
+  } = useMutation({
+    mutationFn: async () => {
+      // The request removes this phone's peer, so its reply could not return through the tunnel.
+      await disconnectAndWait();
+      await unwrapResponse(api.POST("/auth/sign-out"));
+    },
+    onSuccess: signOutLocally,
+  });
+
+  return (
+    <ConfirmDialog
+      visible
+      destructive
+      title={t("signOut.title")}
+      message={t("signOut.message")}
+      confirmLabel={isError ? t("signOut.confirmAnyway") : t("signOut.confirm")}
+      loading={isPending}
+      onConfirm={isError ? signOutLocally : () => signOut()}
+      onCancel={onClose}
+    >
+      {isError && <Banner tone="warning" message={t("signOut.failed")} />}
+    </ConfirmDialog>
+  );
+}
