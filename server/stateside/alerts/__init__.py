@@ -1,0 +1,1 @@
+"""Security alerts, kept per device until acknowledged."""

@@ -1,0 +1,1 @@
+"""The breach monitor: checks, saved results and re-checks."""
