@@ -1,0 +1,1 @@
+"""The post editor, served as HTML under /admin."""

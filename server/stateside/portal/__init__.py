@@ -1,0 +1,1 @@
+"""The account portal, served as HTML under /portal."""

@@ -1,0 +1,1 @@
+"""Sessions, translations, templates and styles shared by the portal and the editor."""
