@@ -1,0 +1,10 @@
+"""Runs the migrations on the current application's database."""
+
+from alembic import context
+
+from stateside.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

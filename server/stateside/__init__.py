@@ -1,0 +1,1 @@
+"""The Stateside backend: API, web portal, editor and background jobs."""

@@ -1,0 +1,1 @@
+"""The user's profile, credentials, export and deletion."""

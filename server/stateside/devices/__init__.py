@@ -1,0 +1,1 @@
+"""The registry of devices, their WireGuard keys and their tunnel addresses."""

@@ -1,0 +1,1 @@
+"""The API that gateway agents call."""

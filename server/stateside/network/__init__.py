@@ -1,0 +1,1 @@
+"""What the API can observe about a client's connection."""

@@ -1,0 +1,1 @@
+"""Store purchases, complimentary access, and the access that they give."""
