@@ -1,0 +1,1 @@
+"""The development backend and its stand-ins. Production code never imports this package."""

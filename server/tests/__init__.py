@@ -1,0 +1,1 @@
+"""Tests of the server. The tree mirrors the source."""
