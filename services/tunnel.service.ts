@@ -15,8 +15,8 @@ import type {
 } from "@/modules/vpn-tunnel/types";
 
 /**
- * `EngineMethods` documents the engine's calls. They run in call order, and reject with an
- * `AppError` that has the engine's error code.
+ * `EngineMethods` documents the engine's calls. They reject with an `AppError` that has the engine's
+ * error code. They run in call order, except `measureLatency`, which takes seconds.
  */
 export interface TunnelService extends Omit<VpnTunnelModule, "sendRequest" | "addListener"> {
   getStatus: () => Promise<TunnelStatus>;
@@ -36,33 +36,44 @@ export interface TunnelService extends Omit<VpnTunnelModule, "sendRequest" | "ad
   onSystemStatusChange: (listener: (status: SystemStatus) => void) => () => void;
 }
 
+type SendRequest = <Method extends EngineMethod>(
+  method: Method,
+  params: EngineMethods[Method]["params"],
+) => Promise<EngineMethods[Method]["result"]>;
+
 export function createTunnelService(nativeModule = loadVpnTunnelModule()): TunnelService {
   if (nativeModule === null) throw new Error("The VpnTunnel module is not linked into this build");
 
-  const sendRequest = async <Method extends EngineMethod>(
-    method: Method,
-    params: EngineMethods[Method]["params"],
-  ): Promise<EngineMethods[Method]["result"]> => {
-    const request: EngineRequest<Method> = { method, params };
+  const sendRequest: SendRequest = async (method, params) => {
+    const request: EngineRequest<typeof method> = { method, params };
     const responseJson = await nativeModule.sendRequest(JSON.stringify(request));
-    const response: EngineResponse<Method> = JSON.parse(responseJson);
+    const response: EngineResponse<typeof method> = JSON.parse(responseJson);
     if ("error" in response) throw new AppError(response.error.code, response.error.message);
     return response.result;
   };
 
+  // The adapters run requests concurrently, where a Disconnect could overtake its Connect.
+  let lastRequest: Promise<unknown> = Promise.resolve();
+  const enqueueRequest: SendRequest = (method, params) => {
+    const send = () => sendRequest(method, params);
+    const request = lastRequest.then(send, send);
+    lastRequest = request;
+    return request;
+  };
+
   return {
-    getStatus: () => sendRequest("get_status", {}),
-    getPublicKey: (accountId) => sendRequest("get_public_key", { account_id: accountId }),
-    configure: (configuration) => sendRequest("configure", configuration),
-    connect: (configuration) => sendRequest("connect", configuration),
-    reconnect: () => sendRequest("reconnect", {}),
-    disconnect: () => sendRequest("disconnect", {}),
-    beginPortalSignIn: () => sendRequest("begin_portal_sign_in", {}),
+    getStatus: () => enqueueRequest("get_status", {}),
+    getPublicKey: (accountId) => enqueueRequest("get_public_key", { account_id: accountId }),
+    configure: (configuration) => enqueueRequest("configure", configuration),
+    connect: (configuration) => enqueueRequest("connect", configuration),
+    reconnect: () => enqueueRequest("reconnect", {}),
+    disconnect: () => enqueueRequest("disconnect", {}),
+    beginPortalSignIn: () => enqueueRequest("begin_portal_sign_in", {}),
     measureLatency: (servers) =>
       sendRequest("measure_latency", { servers: servers.map(({ id, host }) => ({ id, host })) }),
-    readJournal: () => sendRequest("read_journal", {}),
-    acknowledgeJournal: (batchId) => sendRequest("acknowledge_journal", { batch_id: batchId }),
-    wipe: () => sendRequest("wipe", {}),
+    readJournal: () => enqueueRequest("read_journal", {}),
+    acknowledgeJournal: (batchId) => enqueueRequest("acknowledge_journal", { batch_id: batchId }),
+    wipe: () => enqueueRequest("wipe", {}),
 
     getCapabilities: () => nativeModule.getCapabilities(),
     isConsentRequired: () => nativeModule.isConsentRequired(),
