@@ -1,0 +1,1 @@
+"""Domain lists for the web shield: download, publication and operator overrides."""
