@@ -60,5 +60,12 @@ class Client:
                 return dns.query.tcp(query, resolver, timeout=REQUEST_TIMEOUT_S)
             return dns.query.udp(query, resolver, timeout=REQUEST_TIMEOUT_S)
 
+    def resolve_name(
+        self, resolver: str, name: str, record_type: str = "A", *, use_tcp: bool = False
+    ) -> list[str]:
+        """Return the value of each answer record: CNAME targets first, then addresses."""
+        response = self.query_dns(resolver, name, record_type, use_tcp=use_tcp)
+        return [record.to_text() for record_set in response.answer for record in record_set]
+
     def close(self) -> None:
         self.namespace.close()

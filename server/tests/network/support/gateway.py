@@ -2,16 +2,17 @@
 
 import configparser
 import sys
+import time
 from ipaddress import IPv4Address
 from pathlib import Path
 
 from gateway_agent.addresses import get_allowed_ips
-from gateway_agent.api import Category
 from gateway_agent.commands import run_command
 from gateway_agent.config import INTERFACE, STATE_DIRECTORY
-from gateway_agent.domain_index import format_list_records, write_domain_index
+from gateway_agent.domain_index import write_domain_index
 from tests.network.support.internet import Internet, run_ip_commands
 from tests.network.support.namespace import SERVER_DIRECTORY, Process
+from tests.network.support.polling import wait_until
 from tests.network.support.wireguard import (
     build_wireguard_go,
     generate_key_pair,
@@ -19,6 +20,8 @@ from tests.network.support.wireguard import (
 )
 
 DEPLOY_DIRECTORY = SERVER_DIRECTORY / "deploy" / "gateway"
+# At expiry every resolver thread looks for a new domain index. Includes a margin.
+INDEX_CHECK_INTERVAL_S = 1.1
 
 
 class Gateway:
@@ -97,13 +100,17 @@ class Gateway:
         allowed_ips = ",".join(get_allowed_ips(IPv4Address(assigned_ip)))
         self.namespace.run("wg", "set", INTERFACE, "peer", public_key, "allowed-ips", allowed_ips)
 
-    def install_domain_index(self, categories_by_domain: dict[str, Category]) -> None:
-        """Give the resolver its lists directly, on a gateway that runs no agent."""
-        write_domain_index(
-            self.namespace.get_path(str(STATE_DIRECTORY)),
-            map(format_list_records, categories_by_domain.values(), categories_by_domain.keys()),
-            run_command,
-        )
+    def install_records(self, *records: str) -> None:
+        """Write the domain index directly, on a gateway that runs no agent.
+
+        A record looks like "ads.example.com list:ads".
+        """
+        directory = self.namespace.get_path(str(STATE_DIRECTORY))
+        write_domain_index(directory, [f"{record}\n" for record in records], run_command)
+        time.sleep(INDEX_CHECK_INTERVAL_S)
 
     def has_peer(self, public_key: str) -> bool:
         return public_key in self.namespace.run("wg", "show", INTERFACE, "peers").split()
+
+    def wait_for_peer(self, public_key: str) -> None:
+        wait_until(lambda: self.has_peer(public_key), f"{self.ipv4} has the peer {public_key}")

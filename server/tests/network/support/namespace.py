@@ -6,6 +6,7 @@ The namespaces are anonymous and have no link to the machine's own network. Sinc
 
 import ctypes
 import os
+import signal
 import subprocess
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
@@ -20,7 +21,7 @@ CLONE_NEWNET = 0x40000000
 
 # At expiry the command is killed and subprocess.TimeoutExpired is raised.
 COMMAND_TIMEOUT_S = 120.0
-# At expiry a process that ignored SIGTERM gets SIGKILL.
+# At expiry a process that ignored its stop signal gets SIGKILL.
 STOP_TIMEOUT_S = 15.0
 
 Argument = str | Path
@@ -32,6 +33,7 @@ class Process:
 
     popen: subprocess.Popen[bytes]
     log_path: Path
+    stop_signal: signal.Signals
 
     @property
     def pid(self) -> int:
@@ -42,15 +44,20 @@ class Process:
         return self.popen.poll() is None
 
     def stop(self) -> None:
-        self.popen.terminate()
+        self._signal_group(self.stop_signal)
         try:
             self.popen.wait(STOP_TIMEOUT_S)
         except subprocess.TimeoutExpired:
             self.kill()
 
     def kill(self) -> None:
-        self.popen.kill()
+        self._signal_group(signal.SIGKILL)
         self.popen.wait()
+
+    def _signal_group(self, signal_number: signal.Signals) -> None:
+        """Signal the process and its children, which form a process group of their own."""
+        if self.is_running:
+            os.killpg(self.pid, signal_number)
 
 
 class Namespace:
@@ -125,7 +132,11 @@ class Namespace:
         return result.stdout
 
     def start(
-        self, name: str, *command: Argument, environment: Mapping[str, str] | None = None
+        self,
+        name: str,
+        *command: Argument,
+        environment: Mapping[str, str] | None = None,
+        stop_signal: signal.Signals = signal.SIGTERM,
     ) -> Process:
         """Start `command` in the background, logging to `<directory>/<name>.log`."""
         log_path = self.directory / f"{name}.log"
@@ -136,8 +147,9 @@ class Namespace:
                 stdin=subprocess.DEVNULL,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
+                start_new_session=True,
             )
-        process = Process(popen, log_path)
+        process = Process(popen, log_path, stop_signal)
         self._processes.append(process)
         return process
 

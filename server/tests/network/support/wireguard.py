@@ -55,9 +55,16 @@ def start_interface(namespace: Namespace, executable: Path | str, private_key: s
 
 def connect_stock_client(
     namespace: Namespace, private_key: str, assigned_ip: str, server_public_key: str, endpoint: str
-) -> Process:
+) -> None:
     """Route all of the host's traffic through the distribution's own wireguard-go."""
-    process = start_interface(namespace, "wireguard-go", private_key)
+    start_interface(namespace, "wireguard-go", private_key)
+    route_through_peer(namespace, assigned_ip, server_public_key, endpoint)
+
+
+def route_through_peer(
+    namespace: Namespace, assigned_ip: str, server_public_key: str, endpoint: str
+) -> None:
+    """Give wg0 its addresses and its one peer, and route all other traffic into it."""
     namespace.run(
         *("wg", "set", INTERFACE, "fwmark", str(FIREWALL_MARK)),
         *("peer", server_public_key, "endpoint", endpoint, "allowed-ips", "0.0.0.0/0,::/0"),
@@ -75,4 +82,3 @@ def connect_stock_client(
     for family in ("-4", "-6"):
         rule = f"not fwmark {FIREWALL_MARK} table {FIREWALL_MARK}"
         namespace.run("ip", family, "rule", "add", *rule.split())
-    return process
