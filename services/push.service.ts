@@ -33,10 +33,11 @@ export interface PushGateway {
   requestPermission: () => Promise<boolean>;
   openSystemSettings: () => Promise<void>;
   getToken: () => Promise<string>;
-  /** Stores `token` for the device on the server, and starts background delivery. */
   registerToken: (deviceId: string, token: string) => Promise<void>;
+  /** Lets the system run the task of `defineBackgroundTask` while the app is closed. */
+  startBackgroundDelivery: () => Promise<void>;
   /** Erases the token, stops background delivery and dismisses the shown notifications. */
-  unregisterToken: () => Promise<void>;
+  stopDelivery: () => Promise<void>;
   /** Receives the server's messages until the returned function is called. */
   onMessage: (listener: (message: PushMessage) => void) => () => void;
   showNotification: (notification: LocalNotification) => Promise<void>;
@@ -54,6 +55,9 @@ interface PushGatewayOptions {
 const TOKEN_STORAGE_KEY = "pushToken";
 const CHANNEL_ID = "security_alerts";
 const BACKGROUND_TASK_NAME = "deliver-alerts";
+
+/** Android's VPN service posts its own notifications, whose intent carries this URL. */
+const TUNNEL_NOTIFICATION_URL = "stateside://home";
 
 /** At expiry the system may run the background task again. Android allows no shorter interval. */
 const BACKGROUND_INTERVAL_MINUTES = 15;
@@ -93,8 +97,13 @@ function onNotificationPress(listener: (data: unknown) => void): () => void {
 
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  return () => subscription.remove();
+  const subscriptions = [
+    Notifications.addNotificationResponseReceivedListener(handleResponse),
+    Linking.addEventListener("url", ({ url }) => {
+      if (url === TUNNEL_NOTIFICATION_URL) listener({ route: "Home" });
+    }),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
 export function createPushGateway({
@@ -125,13 +134,14 @@ export function createPushGateway({
       return token;
     },
     registerToken: async (deviceId, token) => {
-      await BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, {
-        minimumInterval: BACKGROUND_INTERVAL_MINUTES,
-      });
       const params = { path: { device_id: deviceId } };
       await unwrapResponse(api.POST("/devices/{device_id}/push", { params, body: { token } }));
     },
-    unregisterToken: async () => {
+    startBackgroundDelivery: () =>
+      BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, {
+        minimumInterval: BACKGROUND_INTERVAL_MINUTES,
+      }),
+    stopDelivery: async () => {
       await secureStorage.removeItem(TOKEN_STORAGE_KEY);
       await BackgroundTask.unregisterTaskAsync(BACKGROUND_TASK_NAME);
       await Notifications.dismissAllNotificationsAsync();

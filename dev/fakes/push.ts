@@ -17,7 +17,8 @@ export function createFakePushGateway(): PushGateway {
     openSystemSettings: async () => {},
     getToken: async () => "dev-push-token",
     registerToken: async () => {},
-    unregisterToken: async () => {},
+    startBackgroundDelivery: async () => {},
+    stopDelivery: async () => {},
     onMessage: (listener) => {
       const timers = SCRIPT.map(({ delayMs, message }) =>
         setTimeout(() => listener(message), delayMs),

@@ -67,7 +67,8 @@ function useNotificationRouting(): void {
     () =>
       push.onNotificationPress((data) => {
         const route = notificationDataSchema.safeParse(data).data?.route;
-        if (route !== undefined) navigation.navigate(route, undefined, { pop: true });
+        if (route === "Home") navigation.navigate("Tabs", { screen: route }, { pop: true });
+        else if (route !== undefined) navigation.navigate(route, undefined, { pop: true });
       }),
     [navigation, push],
   );

@@ -8,8 +8,9 @@ import { matchLanguage } from "@/lib/i18n/languages";
 import type { ApiSchemas } from "@/services/api/client";
 import type { LocalNotification } from "@/services/push.service";
 
+/** `Home` is the route of the tunnel's status notifications, which the native side posts. */
 export const notificationDataSchema = z.object({
-  route: z.enum(["Account", "BreachMonitor", "Devices", "Subscription"]),
+  route: z.enum(["Account", "BreachMonitor", "Devices", "Home", "Subscription"]),
 });
 
 type VisibleAlertContent = Exclude<

@@ -1,4 +1,4 @@
-/** Delivers alerts while the app runs. */
+/** Delivers alerts while the app runs, and schedules their delivery for when it is closed. */
 
 import { useCallback, useEffect, useRef } from "react";
 
@@ -31,6 +31,12 @@ export function useAlertDelivery(): () => void {
       if (status === "active") enqueueDelivery();
     });
   }, [enqueueDelivery, permissionStatus, services]);
+
+  useEffect(() => {
+    services.push
+      .startBackgroundDelivery()
+      .catch((error: unknown) => logError("Starting background delivery", error));
+  }, [services]);
 
   return enqueueDelivery;
 }

@@ -3,13 +3,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getLanguageDirection } from "@/lib/i18n/languages";
 import { spacing } from "@/theme";
 import { Card, Text } from "@/ui";
 
 import { PostBody } from "./PostBody";
 import type { Post } from "./postCache";
 import { PostCover } from "./PostCover";
-import { getDirectionStyle } from "./postDirection";
 import { PostMetadata } from "./PostMetadata";
 
 export function PostArticle({ post }: { post: Post }): ReactNode {
@@ -21,7 +21,10 @@ export function PostArticle({ post }: { post: Post }): ReactNode {
         </Card>
       )}
       <PostMetadata post={post} />
-      <View accessibilityLanguage={post.language} style={getDirectionStyle(post)}>
+      <View
+        accessibilityLanguage={post.language}
+        style={{ direction: getLanguageDirection(post.language) }}
+      >
         <Text role="heading" variant="largeTitle" style={styles.title}>
           {post.title}
         </Text>

@@ -4,12 +4,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getLanguageDirection } from "@/lib/i18n/languages";
 import { spacing } from "@/theme";
 import { Card, Text } from "@/ui";
 
 import type { Post } from "./postCache";
 import { PostCover } from "./PostCover";
-import { getDirectionStyle } from "./postDirection";
 import { PostMetadata } from "./PostMetadata";
 
 export function PostCard({ post }: { post: Post }): ReactNode {
@@ -18,7 +18,7 @@ export function PostCard({ post }: { post: Post }): ReactNode {
     <Card padded={false} onPress={() => navigation.navigate("Post", { postId: post.id })}>
       <PostCover post={post} />
       <View style={styles.texts}>
-        <View style={getDirectionStyle(post)}>
+        <View style={{ direction: getLanguageDirection(post.language) }}>
           <Text variant="heading">{post.title}</Text>
         </View>
         <PostMetadata post={post} />

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRegistration } from "@/features/devices/RegistrationProvider";
+import { useDevices } from "@/features/devices/useDevices";
 import { useNotificationPermission } from "@/features/notifications/useNotificationPermission";
 import { useSettings } from "@/features/settings/SettingsProvider";
 import { ListItem, SwitchItem } from "@/ui";
@@ -17,17 +18,19 @@ function WatchWarning({ checkId }: { checkId: string }): ReactNode {
   const navigation = useNavigation();
   const hasAddress = useCheckedEmail(checkId) !== undefined;
   const isRegistered = useRegistration() !== null;
+  const deviceCount = useDevices().data?.devices.length ?? 0;
   const notifySecurity = useSettings((settings) => settings.notifySecurity);
   const permission = useNotificationPermission();
   const rowProps = { icon: "bell-off-outline", tone: "warning", title: t("title") } as const;
 
   if (!hasAddress) return <ListItem {...rowProps} subtitle={t("noAddress")} />;
-  if (!isRegistered) {
+  // The server addresses alerts to the registered devices, or to the account if it has none.
+  if (!isRegistered && deviceCount > 0) {
     return (
       <ListItem
         {...rowProps}
-        subtitle={t("noSubscription")}
-        onPress={() => navigation.navigate("Subscription")}
+        subtitle={t("notRegistered")}
+        onPress={() => navigation.navigate("Devices")}
       />
     );
   }

@@ -67,7 +67,7 @@ export function useCheckAddress(): (email: string) => Promise<BreachCheck> {
   };
 }
 
-export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, Error, boolean> {
+export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, unknown, boolean> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const params = { path: { check_id: checkId } };
@@ -86,7 +86,7 @@ export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, Err
 export function useDeleteCheck(
   checkId: string,
   onDeleted?: () => void,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, unknown, void> {
   const { api } = useServices();
   const addressStore = useAddressStore();
   const queryClient = useQueryClient();

@@ -31,7 +31,7 @@ function createNotificationsStore({ storage }: Services): Promise<NotificationsS
 
 export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {
   const { push, storage } = useServices();
-  useWipeHandler(() => push.unregisterToken());
+  useWipeHandler(() => push.stopDelivery());
   useWipeHandler(() => storage.removeItem(LAST_NOTIFICATION_STORAGE_KEY));
 
   return (

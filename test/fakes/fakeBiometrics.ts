@@ -1,6 +1,10 @@
 /** A BiometricsService whose prompt stays open until the test answers it. */
 
-import type { AuthenticationResult, BiometricsService } from "@/services/biometrics.service";
+import type {
+  AuthenticationPrompt,
+  AuthenticationResult,
+  BiometricsService,
+} from "@/services/biometrics.service";
 
 export function createFakeBiometrics() {
   const openPrompts: ((result: AuthenticationResult) => void)[] = [];
@@ -8,7 +12,8 @@ export function createFakeBiometrics() {
   const service = {
     isAvailable: jest.fn(async () => true),
     authenticate: jest.fn(
-      () => new Promise<AuthenticationResult>((resolve) => openPrompts.push(resolve)),
+      (_prompt: AuthenticationPrompt) =>
+        new Promise<AuthenticationResult>((resolve) => openPrompts.push(resolve)),
     ),
     setAppSwitcherProtection: jest.fn(async (_isEnabled: boolean) => {}),
   } satisfies BiometricsService;

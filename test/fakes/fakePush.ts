@@ -18,7 +18,8 @@ export function createFakePush() {
     openSystemSettings: jest.fn(async () => {}),
     getToken: async () => "test-push-token",
     registerToken: jest.fn(async (_deviceId: string, _token: string) => {}),
-    unregisterToken: jest.fn(async () => {}),
+    startBackgroundDelivery: jest.fn(async () => {}),
+    stopDelivery: jest.fn(async () => {}),
     onMessage: (listener): (() => void) => {
       messageListeners.add(listener);
       return () => messageListeners.delete(listener);
