@@ -3,6 +3,7 @@
 The breaches are fictional. Any address that is not listed here is in no breach.
 """
 
+import logging
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -64,6 +65,7 @@ def get_latest_breach() -> ResponseReturnValue:
 @contextmanager
 def run_breach_source() -> Iterator[dict[str, str]]:
     """Serve the source on a free loopback port, and yield the settings that point to it."""
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     server = make_server("127.0.0.1", 0, app, threaded=True)
     threading.Thread(target=server.serve_forever, daemon=True).start()
     try:

@@ -1,5 +1,6 @@
 """A local S3 server (moto) for development and tests."""
 
+import logging
 import mimetypes
 import shutil
 from collections.abc import Iterator
@@ -23,6 +24,7 @@ def run_object_storage(snapshot_directory: Path | None = None) -> Iterator[dict[
     moto keeps objects in memory. With `snapshot_directory`, they are saved there on exit and
     restored on the next start, so that they last as long as the rows that refer to them.
     """
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     server = ThreadedMotoServer(ip_address="127.0.0.1", port=0, verbose=False)
     server.start()
     host, port = server.get_host_and_port()

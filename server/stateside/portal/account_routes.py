@@ -1,10 +1,9 @@
 """Portal pages for a signed-in user's account and devices."""
 
-from io import BytesIO
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import flash, redirect, render_template, send_file, url_for
+from flask import Response, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import force_locale, gettext
 from flask_login import logout_user
@@ -87,8 +86,11 @@ def remove_device(device_id: UUID) -> ResponseReturnValue:
 
 @blueprint.get("/export")
 def download_export() -> ResponseReturnValue:
-    content = export_account(get_auth_session().user).model_dump_json(indent=2).encode()
-    return send_file(BytesIO(content), as_attachment=True, download_name="stateside-account.json")
+    return Response(
+        export_account(get_auth_session().user).model_dump_json(indent=2),
+        mimetype="application/json",
+        headers={"Content-Disposition": "attachment; filename=stateside-account.json"},
+    )
 
 
 @blueprint.route("/delete", methods=["GET", "POST"])

@@ -72,9 +72,9 @@ def save_post(post: Post, published: bool) -> None:
 
 
 def delete_post(post: Post) -> None:
-    db.session.delete(post)
     if post.published:
         call_after_commit(_emit_posts_changed)
+    db.session.delete(post)
     db.session.commit()
     if post.cover_id is not None:
         delete_cover_if_unused(post.cover_id)
