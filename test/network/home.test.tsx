@@ -1,0 +1,87 @@
+/** The real app, engine, gateway and API. pytest builds the network and sets the variables. */
+
+import { screen } from "@testing-library/react-native";
+import { Resolver } from "node:dns/promises";
+
+import { createApiServices } from "@/services/api/createApiServices";
+import { createTunnelService } from "@/services/tunnel.service";
+import { openTab, pressButton, pressControl, signIn } from "@/test/actions";
+import { renderApp } from "@/test/render";
+import { createTestServices } from "@/test/services";
+
+import { startLinuxHost } from "./linuxHost";
+
+function getVariable(name) {
+  const value = process.env[name];
+  if (value === undefined) throw new Error(`${name} is not set. Run "npm run test:network".`);
+  return value;
+}
+
+/** A connection from before Connect would keep its old source address, so none is reused. */
+function fetchOnNewConnection(url, init) {
+  const headers = { ...Object.fromEntries(new Headers(init.headers)), connection: "close" };
+  return nodeFetch(url, { ...init, headers });
+}
+
+async function connectFromHome() {
+  await openTab("Home");
+  await pressButton("Connect");
+  await pressButton("Continue");
+  await screen.findByRole("heading", { name: "Connected" });
+}
+
+async function resolveThroughTunnel(domain) {
+  const resolver = new Resolver({ timeout: 5000, tries: 1 });
+  resolver.setServers([(await tunnel.getStatus()).resolver]);
+  return resolver.resolveCname(domain);
+}
+
+let host;
+let tunnel;
+
+beforeEach(async () => {
+  host = startLinuxHost(JSON.parse(getVariable("STATESIDE_HOST_COMMAND")));
+  tunnel = createTunnelService(host.nativeModule);
+  const services = createTestServices({ signedIn: false });
+  const apiServices = createApiServices({
+    apiUrl: getVariable("STATESIDE_API_URL"),
+    fetch: fetchOnNewConnection,
+    secureStorage: services.secureStorage,
+  });
+  await renderApp({ ...services, ...apiServices, tunnel });
+  await signIn(getVariable("STATESIDE_EMAIL"), getVariable("STATESIDE_PASSWORD"));
+});
+
+afterEach(async () => {
+  screen.unmount();
+  await tunnel.wipe();
+  await host.stopHost();
+});
+
+it("reaches Connected after a press on Connect", async () => {
+  await connectFromHome();
+
+  expect((await tunnel.getStatus()).session.bytes_in).toBeGreaterThan(0);
+});
+
+it("acceptance 3: shows the gateway's city on Monitor as a verified US exit", async () => {
+  const exitCities = JSON.parse(getVariable("STATESIDE_EXIT_CITIES"));
+  await connectFromHome();
+
+  await openTab("Monitor");
+
+  expect(await screen.findByText("US exit verified")).toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`^(${exitCities.join("|")})$`))).toBeOnTheScreen();
+});
+
+it("acceptance 7: counts a blocked adult domain on Shield in Family mode", async () => {
+  await openTab("Shield");
+  await pressControl("radio", "Family");
+  await connectFromHome();
+
+  const aliases = await resolveThroughTunnel(getVariable("STATESIDE_ADULT_DOMAIN"));
+  await openTab("Shield");
+
+  expect(aliases).toEqual(["adult.blocked.invalid"]);
+  expect(await screen.findByLabelText("Adult: 1")).toBeOnTheScreen();
+});
