@@ -1,7 +1,7 @@
 /** Replaces the app with a message after a rendering error, and lets the user start it again. */
 
 import * as SplashScreen from "expo-splash-screen";
-import { Component, type PropsWithChildren, type ReactNode } from "react";
+import { Component, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLanguage } from "@/lib/i18n/useLanguage";
@@ -25,7 +25,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {

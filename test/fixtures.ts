@@ -5,7 +5,7 @@ import type { AccessSummary, Subscription } from "@/features/subscription/useSub
 import type { ApiSchemas } from "@/services/api/client";
 import type { Tokens } from "@/services/session.service";
 
-export const TEST_ACCOUNT: ApiSchemas["Account"] = {
+export const TEST_ACCOUNT: ApiSchemas["AccountResponse"] = {
   id: "0b6f6c1e-5f0a-4c55-9d57-3f1f0c7a0001",
   email: "user@example.com",
   display_name: null,

@@ -16,8 +16,10 @@ const ASYNC_QUERY_TIMEOUT_MS = 15_000;
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
 
-// Tests cause failures on purpose, so the lines of `logError` are dropped. Other warnings print.
+/** Lines of `logError`, for failures that tests cause, and a notice caused by React Navigation. */
+const EXPECTED_WARNING = / failed: \w+$|^InteractionManager has been deprecated/;
+
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!/ failed: \w+$/.test(String(message))) printWarning(message, ...details);
+  if (!EXPECTED_WARNING.test(String(message))) printWarning(message, ...details);
 };

@@ -43,12 +43,15 @@ export function RootNavigator(
   const theme = useNavigationTheme();
   const isSignedIn = useIsSignedIn();
   return (
-    <NavigationContainer theme={theme} {...props}>
-      <ConnectFlowProvider>
-        <StackNavigator />
-      </ConnectFlowProvider>
+    <>
+      {/* The key discards every screen and prompt on sign-in and on sign-out. */}
+      <NavigationContainer key={String(isSignedIn)} theme={theme} {...props}>
+        <ConnectFlowProvider>
+          <StackNavigator />
+        </ConnectFlowProvider>
+        {isSignedIn && <SignedInEffects />}
+      </NavigationContainer>
       <AppEffects />
-      {isSignedIn && <SignedInEffects />}
-    </NavigationContainer>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-/** The stack of screens. Signing in or out replaces it, so Back never crosses that boundary. */
+/** The stack: the signed-in or the signed-out screens, then those that both have. */
 
 import { createStackNavigator } from "@react-navigation/stack";
 import type { ReactNode } from "react";
@@ -85,7 +85,7 @@ export function StackNavigator(): ReactNode {
           <Stack.Screen name="SignUp" component={SignUpScreen} />
         </Stack.Group>
       )}
-      <Stack.Group navigationKey={isSignedIn ? "signedIn" : "signedOut"}>
+      <Stack.Group>
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         <Stack.Screen name="LanguageSettings" component={LanguageSettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -25,8 +25,8 @@ export function ChangeEmailForm({ onSuccess }: { onSuccess: () => void }): React
     defaultValues: { email: "", password: "" },
     errorFields: { email_in_use: "email", validation_failed: "email", wrong_password: "password" },
     onSubmit: async (body) => {
-      await unwrapResponse(api.POST("/account/email", { body }));
-      await queryClient.invalidateQueries({ queryKey: queryKeys.account });
+      const account = await unwrapResponse(api.POST("/account/email", { body }));
+      queryClient.setQueryData(queryKeys.account, account);
       showToast(t("changeEmail.done"));
       onSuccess();
     },

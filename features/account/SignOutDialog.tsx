@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDisconnectAndWait } from "@/features/tunnel/useDisconnectAndWait";
-import { unwrapResponse } from "@/services/api/errors";
+import { ApiError } from "@/services/api/errors";
 import { useServices } from "@/services/ServicesContext";
 import { Banner, ConfirmDialog, useErrorToast } from "@/ui";
 
@@ -27,7 +27,9 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
     mutationFn: async () => {
       // The request removes this phone's peer, so its reply could not return through the tunnel.
       await disconnectAndWait();
-      await unwrapResponse(api.POST("/auth/sign-out"));
+      const { error, response } = await api.POST("/auth/sign-out");
+      // Status 401 means that the sign-in has already ended.
+      if (!response.ok && response.status !== 401) throw new ApiError(response.status, error);
     },
     onSuccess: signOutLocally,
   });

@@ -11,7 +11,7 @@ import { unwrapResponse } from "@/services/api/errors";
 import { queryKeys } from "@/services/api/queryKeys";
 import { useServices } from "@/services/ServicesContext";
 
-export function useAccount(): UseQueryResult<ApiSchemas["Account"]> {
+export function useAccount(): UseQueryResult<ApiSchemas["AccountResponse"]> {
   const { api } = useServices();
   return useQuery({
     queryKey: queryKeys.account,

@@ -8,6 +8,7 @@ import { createRequiredContext } from "@/lib/createRequiredContext";
 import type { Services } from "@/services/ServicesContext";
 import { createPersistedStore, type PersistedStore } from "@/services/state/persistedStore";
 import { StoreProvider } from "@/services/state/StoreProvider";
+import { useWipeHandler } from "@/services/state/WipeContext";
 
 const registrationSchema = z.object({ id: z.string(), assigned_ip: z.ipv4() });
 
@@ -35,10 +36,11 @@ function createRegistrationStore({
 }
 
 export function RegistrationProvider({ children }: PropsWithChildren): ReactNode {
-  const limitPromptState = useState(false);
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  useWipeHandler(() => setIsPromptOpen(false));
   return (
     <StoreProvider context={RegistrationContext} createStore={createRegistrationStore}>
-      <LimitPromptContext value={limitPromptState}>{children}</LimitPromptContext>
+      <LimitPromptContext value={[isPromptOpen, setIsPromptOpen]}>{children}</LimitPromptContext>
     </StoreProvider>
   );
 }

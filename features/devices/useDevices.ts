@@ -8,7 +8,7 @@ import { unwrapResponse } from "@/services/api/errors";
 import { queryKeys } from "@/services/api/queryKeys";
 import { useServices } from "@/services/ServicesContext";
 
-export type Device = ApiSchemas["DeviceList"]["devices"][number];
+export type Device = ApiSchemas["DeviceResponse"];
 
 export function useDevices(): UseQueryResult<ApiSchemas["DeviceList"]> {
   const { api } = useServices();

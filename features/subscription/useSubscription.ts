@@ -11,7 +11,7 @@ import { queryKeys } from "@/services/api/queryKeys";
 import { useServices } from "@/services/ServicesContext";
 
 export type AccessSummary = ApiSchemas["AccessSummary"];
-export type Subscription = NonNullable<AccessSummary["subscription"]>;
+export type Subscription = ApiSchemas["SubscriptionResponse"];
 
 const timestampSchema = z.iso.datetime({ offset: true });
 

@@ -13,7 +13,7 @@ declare global {
 export default async function startServer(): Promise<void> {
   const server = spawn(
     "poetry",
-    ["-C", "server", "run", "python", "-u", "-m", "dev", "--temporary"],
+    ["-C", "server", "run", "python", "-u", "-m", "dev", "--temporary", "--no-posts"],
     {
       stdio: ["ignore", "pipe", "inherit"],
     },

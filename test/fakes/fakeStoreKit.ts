@@ -21,13 +21,11 @@ export function createFakeStoreKit() {
         productId: "com.stateside.vpn.monthly",
         displayPrice: "$10.00",
         price: 10,
-        currencyCode: "USD",
       },
       {
         productId: "com.stateside.vpn.yearly",
         displayPrice: "$60.00",
         price: 60,
-        currencyCode: "USD",
       },
     ]),
     purchaseProduct: jest.fn(async (): Promise<StorePurchaseResult> => ({
