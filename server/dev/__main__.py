@@ -38,16 +38,17 @@ def main() -> None:
         action="store_true",
         help="use a new database, Redis key prefix and port, and remove them on exit",
     )
-    is_temporary = parser.parse_args().temporary
+    parser.add_argument("--no-posts", action="store_true", help="leave the blog empty")
+    options = parser.parse_args()
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, _exit_once)
     # The stand-ins would otherwise print each request.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     with ExitStack() as stack:
-        _run_backend(stack, is_temporary=is_temporary)
+        _run_backend(stack, is_temporary=options.temporary, include_posts=not options.no_posts)
 
 
-def _run_backend(stack: ExitStack, *, is_temporary: bool) -> None:
+def _run_backend(stack: ExitStack, *, is_temporary: bool, include_posts: bool) -> None:
     listener, variables = _prepare_temporary(stack) if is_temporary else _prepare_persistent()
     stack.enter_context(listener)
     for stand_in in (
@@ -61,7 +62,7 @@ def _run_backend(stack: ExitStack, *, is_temporary: bool) -> None:
     app = create_dev_app(environment.create_settings(variables))
     with app.app_context():
         flask_migrate.upgrade()
-        seed_database()
+        seed_database(include_posts=include_posts)
         send_placeholder_heartbeats()
 
     schedule_path = Path(stack.enter_context(TemporaryDirectory())) / "schedule"

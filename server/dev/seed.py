@@ -43,13 +43,13 @@ class Login(BaseModel):
     is_editor: bool = False
 
 
-def seed_database() -> None:
+def seed_database(*, include_posts: bool) -> None:
     """Add whatever is missing. Existing rows are left as they are."""
     if not list_servers():
         _add_placeholder_servers()
     for login in TypeAdapter(dict[str, Login]).validate_json(LOGINS_PATH.read_bytes()).values():
         user = find_user_by_email(login.email) or _create_user(login)
-        if login.is_editor:
+        if login.is_editor and include_posts:
             seed_posts(user.id)
 
 

@@ -64,7 +64,15 @@ def create_app(
 ) -> APIFlask:
     """Create the application. `async_mode` must match the server that will run it."""
     configure_logging()
-    app = APIFlask("stateside", title="Stateside", version="1.0.0", docs_path=None, spec_path=None)
+    app = APIFlask(
+        "stateside",
+        title="Stateside",
+        version="1.0.0",
+        docs_path=None,
+        spec_path=None,
+        json_errors=False,
+        static_folder=None,  # type: ignore[arg-type]
+    )
     app.json = StrictJsonProvider(app)
     app.config.update(
         SECRET_KEY=settings.secret_keys[0],

@@ -1,6 +1,8 @@
 """Settings, read from environment variables of the same name. See docs/configuration.md."""
 
+import json
 from ipaddress import ip_network
+from itertools import takewhile
 from typing import Annotated, Literal, Self
 
 from pydantic import (
@@ -29,11 +31,16 @@ def _split_commas(value: object) -> object:
     return value
 
 
+def _parse_json(value: object) -> object:
+    return json.loads(value) if isinstance(value, str) else value
+
+
 def _normalize_base_url(url: str) -> str:
     return str(HttpUrl(url)).rstrip("/")
 
 
 CommaSeparated = BeforeValidator(_split_commas)
+JsonEncoded = BeforeValidator(_parse_json)
 BaseUrl = Annotated[str, AfterValidator(_normalize_base_url)]
 SecretKey = Annotated[SecretStr, Field(min_length=32)]
 
@@ -94,7 +101,7 @@ class Settings(BaseSettings):
     google_play: GooglePlaySettings | None = None
     app_store: AppStoreSettings | None = None
 
-    blocklist_sources: list[BlocklistSource] = DEFAULT_SOURCES
+    blocklist_sources: Annotated[list[BlocklistSource], NoDecode, JsonEncoded] = DEFAULT_SOURCES
     geoip_database_files: Annotated[list[FilePath], NoDecode, CommaSeparated] = []
 
     @model_validator(mode="after")
@@ -114,8 +121,10 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        lines = [
-            f"  {'_'.join(map(str, detail['loc'])).upper() or 'Settings'}: {detail['msg']}"
-            for detail in error.errors()
-        ]
+        lines = [f"  {_get_variable_name(item['loc'])}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+
+
+def _get_variable_name(location: tuple[int | str, ...]) -> str:
+    field_names = takewhile(lambda part: isinstance(part, str), location)
+    return "_".join(map(str, field_names)).upper() or "Settings"

@@ -31,9 +31,8 @@ class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
 
 class AuthenticatedNamespace(Namespace, ABC):
     def on_connect(self, auth: object = None) -> None:
-        token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            rooms = self.authorize_rooms(token if isinstance(token, str) else "")
+            rooms = self.authorize_rooms(_extract_token(auth))
         except Exception as error:
             raise SocketRefusedError(convert_error(error).code) from error
         for room in rooms:
@@ -72,3 +71,10 @@ def init_sockets(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
     )
     socketio.on_namespace(AppNamespace(events.APP_NAMESPACE))
     socketio.on_namespace(GatewayNamespace(events.GATEWAY_NAMESPACE))
+
+
+def _extract_token(auth: object) -> str:
+    match auth:
+        case {"token": str(token)} if token.isascii():
+            return token
+    return ""

@@ -10,6 +10,7 @@ from stateside.accounts.schemas import AccountResponse
 from stateside.alerts.schemas import AlertResponse
 from stateside.alerts.service import list_account_alerts
 from stateside.auth.models import AuthSession
+from stateside.breach.models import BreachQuota
 from stateside.breach.schemas import BreachCheckResponse
 from stateside.breach.service import list_checks
 from stateside.devices.models import Device, PushToken
@@ -45,6 +46,11 @@ class ExportedPushToken(ResponseModel):
     updated_at: date
 
 
+class ExportedBreachQuota(ResponseModel):
+    day: date
+    check_count: int
+
+
 class AccountExport(ResponseModel):
     account: ExportedAccount
     subscriptions: list[ExportedSubscription]
@@ -52,6 +58,7 @@ class AccountExport(ResponseModel):
     push_tokens: list[ExportedPushToken]
     sessions: list[ExportedSession]
     breach_checks: list[BreachCheckResponse]
+    breach_quota: ExportedBreachQuota | None
     alerts: list[AlertResponse]
 
 
@@ -66,6 +73,7 @@ def export_account(user: User) -> AccountExport:
             "push_tokens": db.session.scalars(push_tokens).all(),
             "sessions": db.session.scalars(sessions).all(),
             "breach_checks": list_checks(user.id),
+            "breach_quota": db.session.get(BreachQuota, user.id),
             "alerts": list_account_alerts(user.id),
         }
     )

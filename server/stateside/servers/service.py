@@ -79,7 +79,7 @@ def record_heartbeat(server: Server, load_pct: int) -> None:
 
 def hash_token(token: str) -> str:
     # A token has 256 random bits, so it needs no salt or slow hash.
-    return hashlib.sha256(token.encode(errors="replace")).hexdigest()
+    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def _commit_list_change() -> None:
