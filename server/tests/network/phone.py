@@ -29,8 +29,7 @@ STATE_TIMEOUT_S = 120.0
 
 Json = dict[str, Any]
 
-# Far above the addresses that the API assigns in a test run.
-_assigned_ips = (str(IPv4Address("10.100.0.1") + offset) for offset in itertools.count())
+_address_offsets = itertools.count()
 
 
 class EngineError(Exception):
@@ -44,6 +43,11 @@ def build_linux_host(output_directory: Path) -> Path:
         ["go", "build", "-o", executable, "./cmd/linuxhost"], cwd=ENGINE_DIRECTORY, check=True
     )
     return executable
+
+
+def allocate_assigned_ip() -> str:
+    """Return a new device address, far above those that the API assigns in a test run."""
+    return str(IPv4Address("10.100.0.1") + next(_address_offsets))
 
 
 def build_configuration(assigned_ip: str, servers: Sequence[Json]) -> Json:
@@ -87,6 +91,7 @@ class Phone(Client):
         self.log_path = self.namespace.directory / "engine.log"
         self.statuses: list[Json] = []
         self.notifications: list[Json] = []
+        self._assigned_ip = allocate_assigned_ip()
         self._command = self.namespace.wrap_command(
             build_linux_host(internet.directory),
             *("-state-directory", self.state_directory, "-profile", profile),
@@ -134,10 +139,10 @@ class Phone(Client):
 
     def join_gateways(self, *gateways: Gateway) -> None:
         """Become a peer of gateways that run no agent. Automatic chooses the first."""
-        assigned_ip = next(_assigned_ips)
         for gateway in gateways:
-            gateway.add_peer(self.public_key, assigned_ip)
-        self.configuration = build_configuration(assigned_ip, list(map(describe_gateway, gateways)))
+            gateway.add_peer(self.public_key, self._assigned_ip)
+        servers = [describe_gateway(gateway) for gateway in gateways]
+        self.configuration = build_configuration(self._assigned_ip, servers)
 
     def configure(self, **settings: Any) -> Json:
         """Change settings as the app does, and return the status."""
