@@ -41,7 +41,9 @@ const styles = StyleSheet.create({
   overlay: {
     position: "absolute",
     top: initialWindowMetrics?.insets.top ?? 0,
-    alignSelf: "center",
+    width: "100%",
+    alignItems: "center",
+    pointerEvents: "box-none",
     gap: 4,
   },
   panel: { borderRadius: 8, backgroundColor: "#6B21A8" },

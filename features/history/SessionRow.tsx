@@ -17,12 +17,13 @@ const END_APPEARANCES: Record<SessionEndReason, { icon: IconName; tone: Tone }> 
   error: { icon: "alert-outline", tone: "warning" },
 };
 
+/** It lies under the row until a swipe, so screen readers get the row's action instead. */
 function DeleteButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation("history");
   const { accent, onAccent } = useTheme().tones.danger;
   return (
     <SpringPressable
-      aria-label={t("delete")}
+      aria-hidden
       onPress={onPress}
       style={[styles.deleteButton, { backgroundColor: accent }]}
     >

@@ -9,7 +9,7 @@ import { useConnectFlow } from "@/features/tunnel/ConnectFlowProvider";
 import { useTunnel } from "@/features/tunnel/TunnelProvider";
 import { useIsOnline } from "@/features/tunnel/useIsOnline";
 import { useStateAppearance } from "@/features/tunnel/useStateAppearance";
-import { motion, radius, spacing, useTheme } from "@/theme";
+import { motion, radius, useTheme } from "@/theme";
 import { Icon, ProgressRing, SpringPressable } from "@/ui";
 
 const RING_SIZE = 132;
@@ -18,7 +18,7 @@ const SPINNER_PROGRESS = 0.3;
 
 export function ConnectButton(): ReactNode {
   const { t } = useTranslation("tunnel");
-  const { colors, tones } = useTheme();
+  const { tones } = useTheme();
   const { canConnect, connect, disconnect, isPreparing } = useConnectFlow();
   const state = useTunnel(({ status }) => status.state);
   const stateTone = useStateAppearance().tone;
@@ -27,7 +27,7 @@ export function ConnectButton(): ReactNode {
   const isOff = state === "disconnected";
   const isSpinning =
     isPreparing || (isOnline && (state === "connecting" || state === "reconnecting"));
-  const restingProgress = isOff ? 0 : 1;
+  const restingProgress = isOff || !isOnline ? 0 : 1;
   const tone = isOff && isOnline ? "brand" : stateTone;
   const { accent, onAccent } = tones[tone];
   const discStyle = useAnimatedStyle(() => ({
@@ -40,7 +40,7 @@ export function ConnectButton(): ReactNode {
       aria-busy={isPreparing}
       disabled={isPreparing}
       onPress={canConnect ? connect : disconnect}
-      style={[styles.button, { backgroundColor: colors.surface }]}
+      style={styles.button}
     >
       <ProgressRing
         size={RING_SIZE}
@@ -49,7 +49,7 @@ export function ConnectButton(): ReactNode {
         progress={isSpinning ? SPINNER_PROGRESS : restingProgress}
       >
         <Animated.View style={[styles.disc, discStyle]}>
-          <Icon name="power" size="xl" color={onAccent} />
+          <Icon name={state === "blocked" ? "refresh" : "power"} size="xl" color={onAccent} />
         </Animated.View>
       </ProgressRing>
     </SpringPressable>
@@ -57,7 +57,7 @@ export function ConnectButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: "center", padding: spacing.xs, borderRadius: radius.pill },
+  button: { alignSelf: "center" },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

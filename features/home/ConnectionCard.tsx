@@ -4,23 +4,22 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useServer } from "@/features/servers/useServers";
 import { ServerMap } from "@/features/servers/ServerMap";
+import { useServer } from "@/features/servers/useServers";
 import { useConnectFlow } from "@/features/tunnel/ConnectFlowProvider";
 import { useConnectionStatus } from "@/features/tunnel/TunnelProvider";
 import { useStateAppearance } from "@/features/tunnel/useStateAppearance";
-import { radius, spacing } from "@/theme";
+import { radius, spacing, useTheme } from "@/theme";
 import { Button, Card, Grid, Text, useAnnouncement } from "@/ui";
 
+import { CardGradient } from "./CardGradient";
 import { ConnectButton } from "./ConnectButton";
 import { ProtectionChips } from "./ProtectionChips";
 import { StateDetail } from "./StateDetail";
 
-/** The button overlaps the map's bottom edge by this much, where no server city lies. */
-const BUTTON_OVERLAP = 36;
-
 export function ConnectionCard(): ReactNode {
-  const { t } = useTranslation(["tunnel", "common"]);
+  const { t } = useTranslation("tunnel");
+  const { tones } = useTheme();
   const { state, server_id } = useConnectionStatus();
   const { label, tone } = useStateAppearance();
   const { connect, disconnect } = useConnectFlow();
@@ -28,12 +27,11 @@ export function ConnectionCard(): ReactNode {
   useAnnouncement(label);
 
   return (
-    <Card tone={tone === "neutral" ? undefined : tone} style={styles.card}>
+    <Card style={[styles.card, { borderColor: tones[tone].border }]}>
+      {tone !== "neutral" && <CardGradient key={tone} tone={tone} />}
       <View>
         <ServerMap tone={tone} activeCity={server?.city} />
-        <View style={styles.button}>
-          <ConnectButton />
-        </View>
+        <ConnectButton />
       </View>
       <View>
         <Text
@@ -48,7 +46,7 @@ export function ConnectionCard(): ReactNode {
       </View>
       {state === "blocked" ? (
         <Grid>
-          <Button size="sm" tone="danger" label={t("common:retry")} onPress={connect} />
+          <Button size="sm" tone="danger" label={t("action.retry")} onPress={connect} />
           <Button
             size="sm"
             tone="danger"
@@ -65,6 +63,10 @@ export function ConnectionCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md, borderRadius: radius.xl },
-  button: { marginTop: -BUTTON_OVERLAP },
+  card: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderRadius: radius.xl,
+    overflow: "hidden",
+  },
 });

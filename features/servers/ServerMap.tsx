@@ -1,7 +1,7 @@
 /** A dotted map of the United States that marks server cities. It is decorative, and never mirrored. */
 
 import { type ReactNode, useId } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Circle, Defs, G, Path, RadialGradient, Stop, Svg } from "react-native-svg";
 
 import { type Tone, useTheme } from "@/theme";
@@ -15,7 +15,8 @@ const VIEW_HEIGHT = GRID_SIZE.height - 1 + 2 * MARGIN;
 const DOT_DIAMETER = 0.52;
 const HIGHLIGHT_RADIUS = 14;
 
-const MAX_WIDTH = 340;
+/** Limits the width by the window's height, so that the map leaves room on a short screen. */
+const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.35;
 const LAND_OPACITY = 0.3;
 
 interface ServerMapProps {
@@ -27,12 +28,13 @@ interface ServerMapProps {
 export function ServerMap({ tone, activeCity, otherCities = [] }: ServerMapProps): ReactNode {
   const { colors, tones } = useTheme();
   const gradientId = useId();
+  const maxWidth = useWindowDimensions().height * MAX_WIDTH_PER_WINDOW_HEIGHT;
   const { accent } = tones[tone];
   const activePoint = activeCity === undefined ? undefined : findCityPoint(activeCity);
   const otherPoints = otherCities.flatMap((city) => findCityPoint(city) ?? []);
 
   return (
-    <View aria-hidden style={styles.map}>
+    <View aria-hidden style={[styles.map, { maxWidth }]}>
       <Svg
         width="100%"
         height="100%"
@@ -78,7 +80,6 @@ export function ServerMap({ tone, activeCity, otherCities = [] }: ServerMapProps
 const styles = StyleSheet.create({
   map: {
     width: "100%",
-    maxWidth: MAX_WIDTH,
     aspectRatio: VIEW_WIDTH / VIEW_HEIGHT,
     alignSelf: "center",
   },

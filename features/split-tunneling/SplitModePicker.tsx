@@ -12,10 +12,16 @@ const SPLIT_MODES: SplitMode[] = ["all", "exclude_selected", "only_selected"];
 
 interface SplitModePickerProps {
   mode: SplitMode;
+  /** "Only selected" can be checked only against the installed apps. */
+  areAppsLoaded: boolean;
   onChange: (mode: SplitMode) => void;
 }
 
-export function SplitModePicker({ mode, onChange }: SplitModePickerProps): ReactNode {
+export function SplitModePicker({
+  mode,
+  areAppsLoaded,
+  onChange,
+}: SplitModePickerProps): ReactNode {
   const { t } = useTranslation(["splitTunneling", "tunnel"]);
   const { isLockdownEnabled } = useSystemStatus();
   const openSystemSettings = useOpenSystemSettings();
@@ -29,6 +35,7 @@ export function SplitModePicker({ mode, onChange }: SplitModePickerProps): React
             title={t(`mode.${option}.title`)}
             subtitle={t(`mode.${option}.message`)}
             selected={option === mode}
+            disabled={option === "only_selected" && !areAppsLoaded}
             onPress={() => onChange(option)}
           />
         ))}

@@ -56,7 +56,10 @@ export function SplitTunnelingList(): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <SplitModePicker mode={mode} onChange={selection.setMode} />
+      {/* A search needs this space for its results, above the keyboard. */}
+      {searchText === "" && (
+        <SplitModePicker mode={mode} areAppsLoaded={isSuccess} onChange={selection.setMode} />
+      )}
       {isSuccess && selection.isMissingApps && <Banner tone="warning" message={t("missingApps")} />}
       {mode !== "all" && (
         <Section title={t(`listTitle.${mode}`)}>
