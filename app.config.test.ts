@@ -22,8 +22,8 @@ describe("readReleaseSettings", () => {
     expect(() => readReleaseSettings(environment)).toThrow("STATESIDE_SUPPORT_EMAIL");
   });
 
-  it("strips whitespace and a trailing slash from the API URL", () => {
-    const environment = { ...RELEASE_ENVIRONMENT, STATESIDE_API_URL: " https://api.example.com/ " };
+  it("strips whitespace from the API URL", () => {
+    const environment = { ...RELEASE_ENVIRONMENT, STATESIDE_API_URL: " https://api.example.com " };
 
     expect(readReleaseSettings(environment).apiUrl).toBe("https://api.example.com");
   });

@@ -101,7 +101,7 @@ interface ReleaseSettings {
 export function readReleaseSettings(
   environment: Record<string, string | undefined>,
 ): ReleaseSettings {
-  const apiUrl = environment.STATESIDE_API_URL?.trim().replace(/\/+$/, "");
+  const apiUrl = environment.STATESIDE_API_URL?.trim();
   const supportEmail = environment.STATESIDE_SUPPORT_EMAIL?.trim();
 
   if (environment.NODE_ENV === "production") {

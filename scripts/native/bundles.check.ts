@@ -38,3 +38,15 @@ describe("expo export", () => {
     });
   }
 });
+
+it("refuses to bundle a release with a cleartext API address", () => {
+  // Gradle and Xcode bundle a release with this command.
+  const command = ["export:embed", "--platform", "android", "--dev", "false"];
+  const bundlePath = path.join(outputDirectory, "index.android.bundle");
+  const env = { STATESIDE_API_URL: "http://api.example.com" };
+
+  assert.throws(
+    () => runExpo([...command, "--bundle-output", bundlePath], { env }),
+    /STATESIDE_API_URL must be an https/,
+  );
+});

@@ -1,26 +1,34 @@
 // Shared by the native checks, which run under `node --test` and need no phone SDK.
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 
+interface CommandOptions {
+  cwd?: string;
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+}
+
 /** Returns stdout. A non-zero exit status throws an error that carries stdout and stderr. */
 export function runCommand(
   command: string,
   commandArguments: string[],
-  { cwd = ROOT_DIRECTORY, env = {} }: { cwd?: string; env?: Record<string, string> } = {},
+  { cwd = ROOT_DIRECTORY, env = {} }: CommandOptions = {},
 ): string {
-  return execFileSync(command, commandArguments, {
+  const { error, status, stdout, stderr } = spawnSync(command, commandArguments, {
     cwd,
     env: { ...process.env, ...env },
     encoding: "utf8",
-    stdio: "pipe",
   });
+  if (error) throw error;
+  if (status !== 0) throw new Error(`${command} exited with status ${status}:\n${stdout}${stderr}`);
+  return stdout;
 }
 
-export function runExpo(commandArguments: string[], cwd = ROOT_DIRECTORY): void {
+export function runExpo(commandArguments: string[], { cwd, env }: CommandOptions = {}): void {
   runCommand("npx", ["expo", ...commandArguments], {
     cwd,
     env: {
@@ -29,6 +37,7 @@ export function runExpo(commandArguments: string[], cwd = ROOT_DIRECTORY): void 
       EXPO_NO_TELEMETRY: "1",
       STATESIDE_API_URL: "https://api.example.com",
       STATESIDE_SUPPORT_EMAIL: "support@example.com",
+      ...env,
     },
   });
 }

@@ -19,7 +19,7 @@ export function prebuildProject(platform: "android" | "ios"): string {
     path.join(projectDirectory, "node_modules"),
   );
 
-  runExpo(["prebuild", "--no-install", "--platform", platform], projectDirectory);
+  runExpo(["prebuild", "--no-install", "--platform", platform], { cwd: projectDirectory });
   return path.join(projectDirectory, platform);
 }
 
