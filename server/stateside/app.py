@@ -87,7 +87,7 @@ def create_app(
     init_mail(app)
     init_web(app, settings)
     init_celery(app, settings)
-    init_sockets(app, settings, async_mode)
+    init_sockets(app, async_mode)
     configure_openapi(app)
     register_error_handlers(app)
     app.after_request(_add_default_headers)

@@ -32,10 +32,18 @@ def _complete_document(document: Any) -> Any:
     document["components"]["schemas"].update(error_schema.pop("$defs"), ErrorResponse=error_schema)
     for operations in document["paths"].values():
         for operation in operations.values():
-            operation["responses"].update({"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE})
-            if "requestBody" in operation:
-                operation["requestBody"]["required"] = True
+            _complete_operation(operation)
     return document
+
+
+def _complete_operation(operation: dict[str, Any]) -> None:
+    operation["responses"].update({"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE})
+    if "requestBody" in operation:
+        operation["requestBody"]["required"] = True
+    # APIFlask describes the `uuid` converter as a plain string.
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path" and parameter["name"].endswith("_id"):
+            parameter["schema"]["format"] = "uuid"
 
 
 def _flatten_schema_names(document: Any) -> Any:

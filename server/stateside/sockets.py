@@ -1,32 +1,24 @@
 """The Socket.IO server: authenticates each connection and assigns its rooms."""
 
+import logging
 from abc import ABC, abstractmethod
 from typing import Literal
 
 from flask import Flask
 from flask_socketio import Namespace, SocketIO, join_room
-from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from stateside import events
 from stateside.auth.guard import authenticate_user
-from stateside.config import Settings
-from stateside.context import REDIS_TIMEOUT_SECONDS
+from stateside.context import get_redis, get_redis_key
 from stateside.error_handlers import convert_error
 from stateside.gateway.guard import authenticate_gateway
+from stateside.socket_manager import SocketManager
 
 AsyncMode = Literal["gevent", "threading"]
 
 # A client sends nothing but its token. A larger message closes the connection.
 MAX_MESSAGE_SIZE_BYTES = 4096
-
-
-class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
-    """Disconnects the members of a room when any process closes that room."""
-
-    def basic_close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
 
 
 class AuthenticatedNamespace(Namespace, ABC):
@@ -54,15 +46,17 @@ class GatewayNamespace(AuthenticatedNamespace):
         return [events.get_server_room(authenticate_gateway(token).id)]
 
 
-def init_sockets(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
+def init_sockets(app: Flask, async_mode: AsyncMode) -> None:
+    with app.app_context():
+        manager = SocketManager(get_redis(), channel=get_redis_key("socketio"))
+    # Engine.IO logs a client's protocol errors, and so the time at which that client connected.
+    transport_logger = logging.getLogger("engineio.server")
+    transport_logger.disabled = True
     socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode=async_mode,
-        client_manager=DisconnectingRedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_key_prefix}:socketio",
-            redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-        ),
+        client_manager=manager,
+        engineio_logger=transport_logger,
         # Long polling would need sticky sessions.
         transports=["websocket"],
         # The token is not sent automatically as a cookie is, so the origin is irrelevant.

@@ -2,18 +2,15 @@
 
 from typing import cast
 
-from apiflask import HTTPTokenAuth
-
 from stateside.accounts.models import User
 from stateside.auth.models import AuthSession
 from stateside.auth.sessions import get_active_session
 from stateside.auth.tokens import verify_token
+from stateside.bearer_auth import create_bearer_auth
 from stateside.errors import ApiError, ErrorCode
 from stateside.rate_limits import RateLimit, enforce_rate_limit
 
 REQUESTS_PER_ACCOUNT = RateLimit("requests-per-account", "600/minute")
-
-user_auth = HTTPTokenAuth(name="AccessToken")
 
 
 def authenticate_user(access_token: str) -> AuthSession:
@@ -26,7 +23,7 @@ def authenticate_user(access_token: str) -> AuthSession:
     return session
 
 
-user_auth.verify_token(authenticate_user)
+user_auth = create_bearer_auth("AccessToken", authenticate_user)
 
 
 def get_current_session() -> AuthSession:

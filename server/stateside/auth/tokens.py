@@ -8,7 +8,7 @@ from uuid import UUID
 from flask import Flask
 from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import InvalidSignatureError, PyJWTError
+from jwt import InvalidSignatureError, Key, PyJWTError
 
 from stateside.auth.models import SESSION_IDLE_TIMEOUT, AuthSession
 from stateside.auth.schemas import TokenPair
@@ -70,16 +70,20 @@ def _get_headers(_subject: str) -> dict[str, str]:
 
 
 @jwt_manager.encode_key_loader
-def _get_signing_key(_subject: str) -> str:
-    return derive_key(get_settings().secret_keys[0], "jwt")
+def _get_signing_key(_subject: str) -> Key:
+    return _derive_token_key(get_settings().secret_keys[0])
 
 
 @jwt_manager.decode_key_loader
-def _get_verification_key(headers: dict[str, Any], _claims: dict[str, Any]) -> str:
+def _get_verification_key(headers: dict[str, Any], _claims: dict[str, Any]) -> Key:
     for secret_key in get_settings().secret_keys:
         if headers.get("kid") == _get_key_id(secret_key):
-            return derive_key(secret_key, "jwt")
+            return _derive_token_key(secret_key)
     raise InvalidSignatureError("kid matches neither SECRET_KEY nor PREVIOUS_SECRET_KEYS")
+
+
+def _derive_token_key(secret_key: str) -> Key:
+    return Key.from_secret(derive_key(secret_key, "jwt"), "HS256")
 
 
 def _get_key_id(secret_key: str) -> str:

@@ -88,7 +88,7 @@ class AppStoreClient:
         self._settings = settings
         self._production_url = production_url
         self._sandbox_url = sandbox_url
-        self._private_key = settings.private_key_file.read_bytes()
+        self._private_key = jwt.Key.load(settings.private_key_file.read_bytes(), "ES256")
         root_certificates = [path.read_bytes() for path in settings.root_certificate_files]
         self._production_verifier, self._sandbox_verifier = (
             SignedDataVerifier(

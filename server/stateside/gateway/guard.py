@@ -2,23 +2,20 @@
 
 from typing import cast
 
-from apiflask import HTTPTokenAuth
-
+from stateside.bearer_auth import create_bearer_auth
 from stateside.errors import ApiError, ErrorCode
 from stateside.servers.models import Server
 from stateside.servers.service import find_server_by_token
 
-gateway_auth = HTTPTokenAuth(name="ServerToken")
-
 
 def authenticate_gateway(token: str) -> Server:
-    server = find_server_by_token(token) if token else None
+    server = find_server_by_token(token)
     if server is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
     return server
 
 
-gateway_auth.verify_token(authenticate_gateway)
+gateway_auth = create_bearer_auth("ServerToken", authenticate_gateway)
 
 
 def get_current_server() -> Server:
