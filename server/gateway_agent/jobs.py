@@ -37,7 +37,7 @@ class Job:
         except Exception as error:
             failure = _describe_error(error)
             if failure != self._failure:
-                logger.error("%s failed: %s", self._name, failure)
+                logger.warning("%s failed: %s", self._name, failure)
             self._failure = failure
             return RETRY_DELAY_S
         if self._failure is not None:

@@ -9,7 +9,7 @@ from tests.network.support.client import Client
 from tests.network.support.device import Device
 from tests.network.support.gateway import Gateway
 from tests.network.support.internet import Internet
-from tests.network.support.wireguard import WIREGUARD_PORT, connect_stock_client, generate_key_pair
+from tests.network.support.wireguard import WIREGUARD_PORT
 
 
 @pytest.fixture(scope="session")
@@ -83,10 +83,5 @@ def agentless_gateway(internet):
 @pytest.fixture
 def peer(client, agentless_gateway):
     """A stock client that is connected to `agentless_gateway`."""
-    key_pair, assigned_ip = generate_key_pair(), "10.64.1.0"
-    agentless_gateway.add_peer(key_pair.public_key, assigned_ip)
-    endpoint = f"{agentless_gateway.ipv4}:{WIREGUARD_PORT}"
-    connect_stock_client(
-        client.namespace, key_pair.private_key, assigned_ip, agentless_gateway.public_key, endpoint
-    )
+    agentless_gateway.connect_client(client, f"{agentless_gateway.ipv4}:{WIREGUARD_PORT}")
     return client

@@ -35,12 +35,13 @@ def test_api_reports_the_exit_city_through_the_tunnel(shared_device, gateway, ex
     "endpoint_format",
     [f"{{ipv4}}:{FALLBACK_PORT}", f"[{{ipv6}}]:{WIREGUARD_PORT}", f"[{{ipv6}}]:{FALLBACK_PORT}"],
 )
-def test_gateway_accepts_each_port_and_address_family(create_device, gateway, endpoint_format):
-    device = create_device()
+def test_gateway_accepts_each_port_and_address_family(client, agentless_gateway, endpoint_format):
+    # Each case has a new gateway: wireguard-go misaddresses IPv6 packets after sending over IPv4.
+    gateway = agentless_gateway
 
-    device.connect(gateway, endpoint_format.format(ipv4=gateway.ipv4, ipv6=gateway.ipv6))
+    gateway.connect_client(client, endpoint_format.format(ipv4=gateway.ipv4, ipv6=gateway.ipv6))
 
-    assert device.fetch_observed_address() == gateway.ipv4
+    assert client.fetch_observed_address() == gateway.ipv4
 
 
 def test_device_without_a_subscription_is_no_peer(backend, gateway, client, create_device):

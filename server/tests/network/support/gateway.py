@@ -10,11 +10,13 @@ from gateway_agent.addresses import get_allowed_ips
 from gateway_agent.commands import run_command
 from gateway_agent.config import INTERFACE, STATE_DIRECTORY
 from gateway_agent.domain_index import write_domain_index
+from tests.network.support.client import Client
 from tests.network.support.internet import Internet, run_ip_commands
 from tests.network.support.namespace import SERVER_DIRECTORY, Process
 from tests.network.support.polling import wait_until
 from tests.network.support.wireguard import (
     build_wireguard_go,
+    connect_stock_client,
     generate_key_pair,
     start_interface,
 )
@@ -99,6 +101,14 @@ class Gateway:
         """Add a peer directly, on a gateway that runs no agent."""
         allowed_ips = ",".join(get_allowed_ips(IPv4Address(assigned_ip)))
         self.namespace.run("wg", "set", INTERFACE, "peer", public_key, "allowed-ips", allowed_ips)
+
+    def connect_client(self, client: Client, endpoint: str) -> None:
+        """Connect a stock client as the only peer of a gateway that runs no agent."""
+        key_pair, assigned_ip = generate_key_pair(), "10.64.1.0"
+        self.add_peer(key_pair.public_key, assigned_ip)
+        connect_stock_client(
+            client.namespace, key_pair.private_key, assigned_ip, self.public_key, endpoint
+        )
 
     def install_records(self, *records: str) -> None:
         """Write the domain index directly, on a gateway that runs no agent.
