@@ -12,14 +12,18 @@ from stateside.breach.quota import reserve_check
 from stateside.clock import get_today
 from stateside.errors import ApiError, ErrorCode
 from stateside.extensions import db
+from stateside.rate_limits import RateLimit, enforce_rate_limit
 from stateside.transactions import acquire_lock
 
 # Each watched address costs one request to the source per new breach.
 MAX_WATCHED_CHECK_COUNT = 10
+# Failed checks are outside the daily quota, so this limit bounds them.
+ATTEMPTS_PER_ACCOUNT = RateLimit("breach-checks-per-account", "30/minute")
 
 
 def check_email(user_id: UUID, email: str) -> BreachCheck:
     """Query the source for `email`, and save the result over any earlier one."""
+    enforce_rate_limit(ATTEMPTS_PER_ACCOUNT, user_id)
     with reserve_check(user_id):
         breaches = fetch_breaches(email)
     result = {

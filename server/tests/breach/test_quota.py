@@ -58,6 +58,14 @@ def test_source_failure_costs_no_check(check_email, source, user, error):
     assert get_remaining_check_count(user.id) == 10
 
 
+def test_failed_checks_are_rate_limited(check_email, source):
+    source.error = BreachSourceError()
+    for _ in range(30):
+        check_email(EMAIL)
+
+    assert check_email(EMAIL).json["error"]["code"] == "rate_limited"
+
+
 def test_quota_resets_on_the_next_day(user):
     with time_machine.travel(get_now() - timedelta(days=1)):
         consume_checks(user, 10)
