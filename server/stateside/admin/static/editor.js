@@ -59,6 +59,13 @@ form.addEventListener("input", () => {
   hasUnsavedChanges = true;
 });
 
+// The second click of a double click would submit the form again and duplicate a new post.
+for (const button of document.querySelectorAll("button[form]")) {
+  button.addEventListener("click", (event) => {
+    if (event.detail > 1) event.preventDefault();
+  });
+}
+
 form.addEventListener("submit", () => {
   hasUnsavedChanges = false;
 });

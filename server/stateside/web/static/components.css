@@ -198,3 +198,13 @@ a.row:is(:hover, :active) {
 .input::placeholder {
   color: var(--text-secondary);
 }
+
+select.input {
+  padding-inline-end: 2rem;
+  background: var(--surface) url("chevron-down.svg") no-repeat right 0.5rem center / 1.5rem;
+  appearance: none;
+}
+
+[dir="rtl"] select.input {
+  background-position-x: left 0.5rem;
+}

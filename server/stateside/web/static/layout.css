@@ -117,6 +117,7 @@ h3 {
 
 .inline-justified {
   justify-content: space-between;
+  row-gap: 0.75rem;
 }
 
 .columns {
