@@ -5,17 +5,17 @@ import itertools
 import json
 import os
 import queue
+import socket
 import subprocess
 import threading
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
 from ipaddress import IPv4Address
 from pathlib import Path
 from typing import IO, Any
 
-from tests.network.support.client import Client
+from tests.network.support.client import REQUEST_TIMEOUT_S, Client
 from tests.network.support.gateway import Gateway
-from tests.network.support.internet import Internet, Uplink
+from tests.network.support.internet import ORIGIN_IPV4, ORIGIN_PORT, Internet, Uplink
 from tests.network.support.polling import wait_until
 from tests.network.support.wireguard import ENGINE_DIRECTORY, FALLBACK_PORT, WIREGUARD_PORT
 
@@ -87,6 +87,8 @@ class Phone(Client):
 
     def __init__(self, internet: Internet, profile: str = "android") -> None:
         super().__init__(internet)
+        # Android and iOS allow every app to open an ICMP datagram socket.
+        self.namespace.run("sysctl", "net.ipv4.ping_group_range=0 0")
         self.state_directory = self.namespace.directory / "engine"
         self.log_path = self.namespace.directory / "engine.log"
         self.statuses: list[Json] = []
@@ -149,9 +151,11 @@ class Phone(Client):
         self.configuration.update(settings)
         return self.call_engine("configure", **self.configuration)
 
-    def start_connecting(self, **settings: Any) -> Json:
+    def start_connecting(self, **settings: Any) -> None:
+        """Tap Connect, and wait until the TUN is open, from which moment nothing may leak."""
         self.configuration.update(settings)
-        return self.call_engine("connect", **self.configuration)
+        self.call_engine("connect", **self.configuration)
+        wait_until(lambda: self.get_status()["resolver"], "the TUN is open")
 
     def connect(self, **settings: Any) -> Json:
         """Connect with `settings` changed, and return the Connected status."""
@@ -186,16 +190,21 @@ class Phone(Client):
                 other.set_down()
         self.report_network(uplink)
 
+    def fetch_app_address(self, uid: int) -> str:
+        """Return the address at which the origin sees the app that runs as `uid`."""
+        # A socket belongs to the effective UID that creates it.
+        with self.namespace.enter():
+            os.seteuid(uid)
+            try:
+                connection = socket.socket()
+            finally:
+                os.seteuid(0)
+        with connection, connection.makefile() as response:
+            connection.settimeout(REQUEST_TIMEOUT_S)
+            connection.connect((ORIGIN_IPV4, ORIGIN_PORT))
+            connection.sendall(b"GET / HTTP/1.0\r\n\r\n")
+            return response.readlines()[-1]
+
     def close(self) -> None:
         self.kill_process()
         super().close()
-
-
-@contextmanager
-def run_as_app(uid: int) -> Iterator[None]:
-    """Make the sockets that this process creates belong to `uid`, as an Android app's do."""
-    os.seteuid(uid)
-    try:
-        yield
-    finally:
-        os.seteuid(0)
