@@ -93,19 +93,22 @@ it("stays locked and allows a retry if the prompt throws", async () => {
   expect(store.getState()).toMatchObject({ isLocked: true, isAuthenticating: false });
 });
 
-it("stays unlocked while a permission dialog backgrounds the app", async () => {
+it("stays unlocked when it returns from a permission dialog", async () => {
   const { store } = await createUnlockedStore();
-
   await store.runSystemDialog(async () => store.handleAppStatus("background"));
+
+  store.handleAppStatus("active");
 
   expect(store.getState().isLocked).toBe(false);
 });
 
-it("locks after a permission dialog that stayed open past its timeout", async () => {
+it("locks when it returns from a permission dialog after the timeout", async () => {
   const { store } = await createUnlockedStore();
   const clock = jest.spyOn(Date, "now").mockReturnValue(0);
+  await store.runSystemDialog(async () => store.handleAppStatus("background"));
+  clock.mockReturnValue(SYSTEM_DIALOG_TIMEOUT_MS + 1);
 
-  await store.runSystemDialog(async () => clock.mockReturnValue(SYSTEM_DIALOG_TIMEOUT_MS + 1));
+  store.handleAppStatus("active");
 
   expect(store.getState().isLocked).toBe(true);
 });

@@ -10,7 +10,7 @@ import type {
   BiometricsService,
 } from "@/services/biometrics.service";
 
-/** A system dialog that was open for longer counts as leaving the app, which then locks. */
+/** Starts when a system dialog backgrounds the app. After expiry, the app locks on its return. */
 export const SYSTEM_DIALOG_TIMEOUT_MS = 60_000;
 
 interface LockState {
@@ -54,6 +54,7 @@ export function createLockStore({
     hasFailed: false,
   }));
   let openDialogCount = 0;
+  let dialogBackgroundedAtMs: number | null = null;
 
   function lockApp(): void {
     if (!isEnabled()) return;
@@ -61,11 +62,24 @@ export function createLockStore({
     setState({ isLocked: true, isPromptDue: !store.getState().isAuthenticating });
   }
 
+  function handleBackground(): void {
+    if (openDialogCount === 0) lockApp();
+    else dialogBackgroundedAtMs ??= Date.now();
+  }
+
+  function handleForeground(): void {
+    if (dialogBackgroundedAtMs === null) return;
+    // The absolute value also covers a clock that was set back.
+    if (Math.abs(Date.now() - dialogBackgroundedAtMs) > SYSTEM_DIALOG_TIMEOUT_MS) lockApp();
+    dialogBackgroundedAtMs = null;
+  }
+
   return {
     ...store,
     handleAppStatus: (status) => {
+      if (status === "background") handleBackground();
+      if (status === "active") handleForeground();
       setState({ isForeground: status === "active" });
-      if (status === "background" && openDialogCount === 0) lockApp();
     },
     authenticate: async (prompt) => {
       if (store.getState().isAuthenticating) return "canceled";
@@ -79,14 +93,11 @@ export function createLockStore({
       return result;
     },
     runSystemDialog: async (showDialog) => {
-      const openedAtMs = Date.now();
       openDialogCount += 1;
       try {
         return await showDialog();
       } finally {
         openDialogCount -= 1;
-        // The absolute value also covers a clock that was set back.
-        if (Math.abs(Date.now() - openedAtMs) > SYSTEM_DIALOG_TIMEOUT_MS) lockApp();
       }
     },
   };
