@@ -18,7 +18,8 @@ type VisibleAlertContent = Exclude<
   { kind: "breach_recheck" }
 >;
 
-interface AlertDescription extends z.infer<typeof notificationDataSchema> {
+interface AlertDescription {
+  route: z.infer<typeof notificationDataSchema>["route"];
   title: string;
   body: string;
 }
@@ -58,6 +59,9 @@ function describeAlert(content: VisibleAlertContent, i18n: I18n): AlertDescripti
         body: t("accessEnding.body", { date: formatDate(content.access_expires_at) }),
       };
     }
+    default:
+      // A kind from a newer server. Throwing here would block every alert after it.
+      return { route: "Account", title: t("unknown.title"), body: t("unknown.body") };
   }
 }
 

@@ -25,6 +25,7 @@ function setUpAlerts(...contents: AlertContent[]) {
 it.each<[AlertContent, string, RegExp]>([
   [NEW_BREACH, "BreachMonitor", /found in a new breach/],
   [{ kind: "new_device", device_name: "Sam's <Pixel>" }, "Devices", /^Sam's <Pixel> was added/],
+  [{ kind: "from_newer_server" } as unknown as AlertContent, "Account", /update Stateside/],
   [PASSWORD_CHANGED, "Account", /reset your password/],
   [{ kind: "payment_problem" }, "Subscription", /payment method/],
   [
