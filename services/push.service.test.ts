@@ -8,8 +8,12 @@ import { createTestServices } from "@/test/services";
 
 import { createPushGateway, defineBackgroundTask } from "./push.service";
 
+jest.mock("expo-background-task", () => ({
+  ...jest.requireActual("expo-background-task"),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
   addNotificationResponseReceivedListener: jest.fn(),

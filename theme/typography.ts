@@ -31,7 +31,6 @@ function applySystemFont(metrics: TextMetrics): TextStyle {
 }
 
 export type TextVariant =
-  | "figureLarge"
   | "figure"
   | "largeTitle"
   | "title"
@@ -51,7 +50,6 @@ export type Typography = Record<TextVariant, TextStyle>;
 export function createTypography(language: string): Typography {
   const applyFont = SYSTEM_FONT_LANGUAGES.includes(language) ? applySystemFont : applyInter;
   return {
-    figureLarge: applyFont({ fontSize: 40, lineHeight: 48, fontWeight: "800", letterSpacing: -1 }),
     figure: applyFont({ fontSize: 22, lineHeight: 28, fontWeight: "800", letterSpacing: -0.5 }),
     largeTitle: applyFont({ fontSize: 30, lineHeight: 38, fontWeight: "800", letterSpacing: -0.9 }),
     title: applyFont({ fontSize: 22, lineHeight: 28, fontWeight: "800", letterSpacing: -0.5 }),

@@ -3,7 +3,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, type Tone } from "@/theme";
+import { spacing } from "@/theme";
 
 import { Card } from "./Card";
 import type { IconName } from "./Icon";
@@ -12,16 +12,15 @@ import { Text } from "./Text";
 
 interface ActionTileProps {
   icon: IconName;
-  tone?: Tone;
   title: string;
   subtitle: string;
   onPress: () => void;
 }
 
-export function ActionTile({ icon, tone, title, subtitle, onPress }: ActionTileProps): ReactNode {
+export function ActionTile({ icon, title, subtitle, onPress }: ActionTileProps): ReactNode {
   return (
     <Card aria-label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="secondary">

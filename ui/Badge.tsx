@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     maxWidth: "100%",
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.lg,
     borderWidth: sizes.border,

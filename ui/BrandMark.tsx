@@ -10,18 +10,12 @@ const SHIELD_PATH =
 const STAR_PATH =
   "M12 6.4L13.29 10.02L17.14 10.13L14.09 12.48L15.17 16.17L12 14L8.83 16.17L9.91 12.48L6.86 10.13L10.71 10.02Z";
 
-interface BrandMarkProps {
-  size?: number;
-  color?: string;
-  starColor?: string;
-}
-
-export function BrandMark({ size = 88, color, starColor }: BrandMarkProps): ReactNode {
+export function BrandMark({ size = 88 }: { size?: number }): ReactNode {
   const { brand } = useTheme().tones;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-      <Path d={SHIELD_PATH} fill={color ?? brand.accent} />
-      <Path d={STAR_PATH} fill={starColor ?? brand.onAccent} />
+      <Path d={SHIELD_PATH} fill={brand.accent} />
+      <Path d={STAR_PATH} fill={brand.onAccent} />
     </Svg>
   );
 }

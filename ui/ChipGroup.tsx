@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { radius, sizes, spacing, useTheme } from "@/theme";
 
-import type { ChoiceProps } from "./choice";
 import { SpringPressable } from "./SpringPressable";
 import { Text } from "./Text";
 
@@ -35,12 +34,20 @@ function Chip({ label, selected, onPress }: ChipProps): ReactNode {
   );
 }
 
+interface ChipGroupProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
 export function ChipGroup<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+}: ChipGroupProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (

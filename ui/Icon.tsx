@@ -9,7 +9,7 @@ import { getDirectionSign } from "./direction";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-const ICON_SIZES = { sm: 16, md: 22, lg: 28, xl: 44, xxl: 64 } as const;
+const ICON_SIZES = { sm: 16, md: 22, lg: 28, xl: 44 } as const;
 
 /** Matches the icons that point along the reading direction. */
 const DIRECTIONAL_NAME_PATTERN = /(^|-)(left|right|login|logout|send|open-in-new|chart-line)(-|$)/;

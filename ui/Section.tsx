@@ -10,20 +10,16 @@ import { Text } from "./Text";
 interface SectionProps {
   title?: string;
   footer?: string;
-  action?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, footer, action, children }: SectionProps): ReactNode {
+export function Section({ title, footer, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <View style={styles.header}>
-          <Text role="heading" variant="overline" color="secondary" style={styles.title}>
-            {title}
-          </Text>
-          {action}
-        </View>
+        <Text role="heading" variant="overline" color="secondary" style={styles.title}>
+          {title}
+        </Text>
       )}
       {children}
       {footer !== undefined && (
@@ -37,13 +33,6 @@ export function Section({ title, footer, action, children }: SectionProps): Reac
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingStart: spacing.xs,
-    paddingTop: spacing.xs,
-  },
-  title: { flex: 1 },
+  title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   footer: { paddingHorizontal: spacing.xs },
 });

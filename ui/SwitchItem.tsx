@@ -13,6 +13,7 @@ import { SpringPressable } from "./SpringPressable";
 const TRACK_WIDTH = 48;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
+const OFF_THUMB_SCALE = 0.75;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 function SwitchIndicator({ value }: { value: boolean }): ReactNode {
@@ -23,7 +24,10 @@ function SwitchIndicator({ value }: { value: boolean }): ReactNode {
     backgroundColor: withTiming(trackColor, { duration: motion.durationMs }),
   }));
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(thumbOffset, motion.spring) }],
+    transform: [
+      { translateX: withSpring(thumbOffset, motion.spring) },
+      { scale: withSpring(value ? 1 : OFF_THUMB_SCALE, motion.spring) },
+    ],
   }));
 
   return (

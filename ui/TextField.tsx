@@ -11,7 +11,7 @@ import { Input, type InputProps } from "./Input";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
-export interface TextFieldProps extends InputProps {
+interface TextFieldProps extends InputProps {
   label: string;
   error?: string;
   hint?: string;

@@ -15,10 +15,10 @@ import {
   ChipGroup,
   ConfirmDialog,
   ContentHiddenContext,
+  FigureRow,
   Icon,
   ProgressBar,
   SearchField,
-  SegmentedControl,
   SwitchItem,
   Text,
   TextField,
@@ -204,12 +204,10 @@ describe("at 200% text size", () => {
   beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 390, fontScale: 2 } }));
   afterAll(() => Dimensions.set({ window: defaultWindow }));
 
-  it("stacks the segments of a segmented control", async () => {
-    await renderKit(
-      <SegmentedControl label="Category" options={OPTIONS} value="tips" onChange={jest.fn()} />,
-    );
+  it("stacks a row of figures", async () => {
+    await renderKit(<FigureRow figures={OPTIONS} />);
 
-    expect(screen.getByLabelText("Category")).not.toHaveStyle({ flexDirection: "row" });
+    expect(screen.root).not.toHaveStyle({ flexDirection: "row" });
   });
 });
 

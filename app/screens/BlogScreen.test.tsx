@@ -2,6 +2,7 @@
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton, pressControl } from "@/test/actions";
 import { buildPost, servePosts } from "@/test/contentFixtures";
 import { createErrorResponse } from "@/test/fakes/fakeApi";
 import { flushPromises, renderScreen } from "@/test/render";
@@ -24,14 +25,6 @@ async function restartOffline(services: TestServices) {
   services.fakeApi.setReachable(false);
   await renderScreen("Blog", services);
   await screen.findByText(/You're offline/);
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function selectCategory(name: string) {
-  fireEvent.press(screen.getByRole("radio", { name }));
 }
 
 it("shows a post's title, category and date", async () => {
@@ -60,7 +53,7 @@ it("requests posts in the app's language", async () => {
 it("filters by category", async () => {
   await renderBlog();
 
-  selectCategory("Tips");
+  await pressControl("radio", "Tips");
 
   expect(await screen.findByText(TIP.title)).toBeOnTheScreen();
   expect(screen.queryByText(GUIDE.title)).toBeNull();
@@ -70,7 +63,7 @@ it("shows a newly published post on refresh", async () => {
   const services = await renderBlog([GUIDE]);
   servePosts(services.fakeApi, [TIP, GUIDE]);
 
-  pressButton("Refresh");
+  await pressButton("Refresh");
 
   expect(await screen.findByText(TIP.title)).toBeOnTheScreen();
 });
@@ -113,7 +106,7 @@ describe("offline", () => {
   it("filters the cached posts by category", async () => {
     await restartOffline(await renderBlog());
 
-    selectCategory("Tips");
+    await pressControl("radio", "Tips");
 
     expect(await screen.findByText(TIP.title)).toBeOnTheScreen();
     expect(screen.queryByText(GUIDE.title)).toBeNull();
@@ -122,7 +115,7 @@ describe("offline", () => {
   it("opens a cached post under a banner", async () => {
     await restartOffline(await renderBlog());
 
-    pressButton(GUIDE.title);
+    await pressButton(GUIDE.title);
 
     expect(await screen.findByText(GUIDE.body_md)).toBeOnTheScreen();
     expect(await screen.findByRole("alert")).toHaveTextContent(/offline/);
@@ -136,9 +129,9 @@ describe("offline", () => {
 
   it("omits a post that was unpublished before a refresh in another category", async () => {
     const services = await renderBlog();
-    selectCategory("Tips");
+    await pressControl("radio", "Tips");
     servePosts(services.fakeApi, [TIP]);
-    pressButton("Refresh");
+    await pressButton("Refresh");
     await waitFor(() => expect(services.storage.items.get("posts")).not.toContain(GUIDE.id));
 
     await restartOffline(services);
@@ -152,7 +145,7 @@ describe("opening a post", () => {
   it("shows its body", async () => {
     await renderBlog();
 
-    pressButton(GUIDE.title);
+    await pressButton(GUIDE.title);
 
     expect(await screen.findByText(GUIDE.body_md)).toBeOnTheScreen();
   });
@@ -162,7 +155,7 @@ describe("opening a post", () => {
     servePosts(services.fakeApi, [TIP]);
     services.fakeApi.setError(`GET /posts/${GUIDE.id}`, 404, "not_found");
 
-    pressButton(GUIDE.title);
+    await pressButton(GUIDE.title);
 
     expect(await screen.findByText("This post is no longer available")).toBeOnTheScreen();
     await waitFor(() => expect(services.storage.items.get("posts")).not.toContain(GUIDE.id));

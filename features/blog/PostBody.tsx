@@ -15,7 +15,7 @@ const MONOSPACE_FAMILY = Platform.OS === "ios" ? "Menlo" : "monospace";
 function createMarkdownStyles({ colors, tones, typography }: Theme): MarkedStyles {
   const headingLayout = {
     marginTop: spacing.lg,
-    marginBottom: 0,
+    marginBottom: spacing.xs,
     paddingBottom: 0,
     borderBottomWidth: 0,
   };
@@ -37,13 +37,14 @@ function createMarkdownStyles({ colors, tones, typography }: Theme): MarkedStyle
     h6: minorHeading,
     codespan: code,
     codeText: code,
-    code: { borderRadius: radius.md },
+    code: { marginVertical: spacing.sm, borderRadius: radius.md },
     blockquote: {
       opacity: 1,
       marginVertical: spacing.sm,
       paddingHorizontal: spacing.md,
       backgroundColor: tones.brand.background,
     },
+    tableCell: { padding: spacing.sm },
     tableRow: { backgroundColor: colors.surface },
   };
 }

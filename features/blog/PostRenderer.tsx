@@ -4,9 +4,10 @@
  */
 
 import type { ReactNode } from "react";
-import { Text, type TextStyle } from "react-native";
+import { Text, type TextStyle, View } from "react-native";
 import { Renderer } from "react-native-marked";
 
+import { spacing } from "@/theme";
 import { Text as ThemedText } from "@/ui";
 
 export const WEB_URL_PATTERN = /^https?:\/\//i;
@@ -33,6 +34,10 @@ export class PostRenderer extends Renderer {
     );
   }
 
+  override listItem(children: ReactNode[]): ReactNode {
+    return super.listItem(children, { flexShrink: 1, paddingBottom: spacing.sm });
+  }
+
   override link(children: string | ReactNode[], href: string, styles?: TextStyle): ReactNode {
     if (!WEB_URL_PATTERN.test(href) && !MAIL_URL_PATTERN.test(href)) {
       return (
@@ -53,6 +58,15 @@ export class PostRenderer extends Renderer {
       <ThemedText key={this.getKey()} variant="articleEmphasis" color="secondary">
         {alt}
       </ThemedText>
+    );
+  }
+
+  /** Adds the key and the margin that the library omits for a table. */
+  override table(...tableArguments: Parameters<Renderer["table"]>): ReactNode {
+    return (
+      <View key={this.getKey()} style={{ marginVertical: spacing.sm }}>
+        {super.table(...tableArguments)}
+      </View>
     );
   }
 

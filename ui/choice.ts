@@ -1,9 +1,0 @@
-/** The props of a control that selects one of several values. */
-
-export interface ChoiceProps<Value extends string> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
