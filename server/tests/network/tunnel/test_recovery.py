@@ -1,7 +1,10 @@
 """The tunnel connects and recovers on changing, slow, lossy and filtered networks."""
 
+import random
+import socket
 import sys
 import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 
 import pytest
@@ -14,6 +17,8 @@ RELAY_IPV4 = "203.0.113.50"
 ROUND_TRIP_TIME_S = 1.5
 # Longer than the engine's 15 s handshake timeout, so that a false timeout would show.
 OBSERVATION_S = 20
+# At expiry the upload raises TimeoutError.
+UPLOAD_TIMEOUT_S = 60
 
 
 def test_acceptance_05_switch_to_cellular_continues_session(phone, first_gateway):
@@ -82,15 +87,22 @@ def test_ipv6_only_network_connects_through_nat64_prefix(internet, phone, agentl
     assert phone.fetch_observed_address() == agentless_gateway.ipv4
 
 
-def test_upload_works_on_uplink_with_mtu_below_datagram_size(internet, phone):
-    phone.namespace.run("ip", "link", "set", phone.wifi.interface, "mtu", "1280")
-    server = internet.origin.start("iperf3", "iperf3", "--server", "--one-off")
-    internet.origin.wait_for_port(server, 5201)
+@pytest.mark.parametrize("uplink_mtu", [1500, 1280], ids=["segmented", "fragmented"])
+def test_upload_arrives_intact(internet, phone, uplink_mtu):
+    payload = random.Random(0).randbytes(5_000_000)
+    phone.namespace.run("ip", "link", "set", phone.wifi.interface, "mtu", str(uplink_mtu))
     phone.connect()
+    with internet.origin.enter(), socket.create_server((ORIGIN_IPV4, 0)) as listener:
+        with phone.namespace.enter():
+            sender = socket.create_connection(listener.getsockname(), UPLOAD_TIMEOUT_S)
+        receiver, _ = listener.accept()
+    receiver.settimeout(UPLOAD_TIMEOUT_S)
 
-    phone.namespace.run("iperf3", f"--client={ORIGIN_IPV4}", "--bytes=20M")
+    with sender, receiver, receiver.makefile("rb") as stream, ThreadPoolExecutor() as executor:
+        received = executor.submit(stream.read, len(payload))
+        sender.sendall(payload)
 
-    assert phone.get_status()["session"]["bytes_out"] > 10_000_000
+    assert received.result() == payload
 
 
 @pytest.fixture
