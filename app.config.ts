@@ -164,8 +164,15 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       "@bacons/apple-targets",
-      // Android 10 is the first version that can report lockdown and keep a VPN unmetered.
-      ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+      [
+        "expo-build-properties",
+        {
+          // Android 10 is the first version that can report lockdown and keep a VPN unmetered.
+          android: { minSdkVersion: 29 },
+          // An app built with Xcode 27 does not launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       "expo-background-task",
       ["expo-local-authentication", { faceIDPermission: FACE_ID_DESCRIPTIONS.en }],
       ["expo-localization", { supportedLocales: Object.keys(FACE_ID_DESCRIPTIONS) }],

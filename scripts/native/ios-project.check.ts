@@ -50,6 +50,10 @@ describe("the app target", () => {
     });
   });
 
+  it("adopts the scene life cycle that Xcode 27 requires", () => {
+    assert.ok("UIApplicationSceneManifest" in readPlist("Stateside/Info.plist"));
+  });
+
   it("embeds the extension", () => {
     const embeddedPaths = appTarget.props.buildPhases
       .filter((phase) => PBXCopyFilesBuildPhase.is(phase))
