@@ -1,6 +1,7 @@
-import { act } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 
-import { renderHookWithProviders } from "@/test/render";
+import { pressButton } from "@/test/actions";
+import { renderApp, renderHookWithProviders } from "@/test/render";
 import { createTestServices, type TestServices } from "@/test/services";
 
 import { useNotificationPermission } from "./useNotificationPermission";
@@ -10,6 +11,24 @@ async function launchAndRequestPermission(services: TestServices) {
   await act(() => result.current.requestPermissionOnce());
   unmount();
 }
+
+it("does not ask at launch", async () => {
+  const services = createTestServices();
+
+  await renderApp(services);
+
+  expect(services.push.requestPermission).not.toHaveBeenCalled();
+});
+
+it("asks on the first connect", async () => {
+  const services = createTestServices();
+  await renderApp(services);
+
+  await pressButton("Connect");
+  await pressButton("Continue");
+
+  await waitFor(() => expect(services.push.requestPermission).toHaveBeenCalledTimes(1));
+});
 
 it("does not ask again after a denial and a restart", async () => {
   const services = createTestServices();
