@@ -52,11 +52,7 @@ beforeEach(async () => {
   await signIn(getVariable("STATESIDE_EMAIL"), getVariable("STATESIDE_PASSWORD"));
 });
 
-afterEach(async () => {
-  screen.unmount();
-  await tunnel.wipe();
-  await host.stopHost();
-});
+afterEach(() => host.stopHost());
 
 it("reaches Connected after a press on Connect", async () => {
   await connectFromHome();
