@@ -66,6 +66,17 @@ test("Enter in the title saves a draft and does not publish", async ({ page }) =
   await expect(page.getByText("Draft", { exact: true })).toBeVisible();
 });
 
+test("a double click on Save draft creates one post", async ({ page }) => {
+  await fillField(page, "Title", "Saved once");
+  await fillField(page, "Body", "Text");
+
+  await page.getByRole("button", { name: "Save draft" }).dblclick({ delay: 20 });
+
+  await expect(page.getByRole("status")).toHaveText("Post saved.");
+  await page.goto("/admin/");
+  await expect(page.getByRole("link", { name: "Saved once" })).toHaveCount(1);
+});
+
 test("leaving with unsaved text asks first", async ({ page }) => {
   await page.getByLabel("Body").pressSequentially("Unsaved");
   const dialogEvent = page.waitForEvent("dialog");

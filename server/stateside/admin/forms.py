@@ -100,8 +100,8 @@ class PostForm(PageForm):
         if field.data != str(self._post.revision):
             field.data = str(self._post.revision)
             raise ValidationError(
-                "This post was changed while you were editing it. Your version is below and "
-                "isn't saved yet. Saving again replaces the other version."
+                "This post was changed or deleted while you were editing it. Your version is "
+                "below and isn't saved yet. Save again to keep yours instead."
             )
 
     def get_cover_id(self) -> UUID | None:

@@ -51,6 +51,9 @@ def create_post() -> ResponseReturnValue:
 
 @blueprint.route("/posts/<uuid:post_id>", methods=["GET", "POST"])
 def edit_post(post_id: UUID) -> ResponseReturnValue:
+    if request.method == "POST" and db.session.get(Post, post_id, with_for_update=True) is None:
+        # The post was deleted during editing. The form keeps the text and can recreate it.
+        return create_post()
     return _handle_post_form(_lock_post(post_id))
 
 

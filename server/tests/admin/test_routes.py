@@ -92,8 +92,15 @@ def test_save_from_a_stale_form_is_refused(submit_post):
 
     response = submit_post(post.id, revision=1, title="My title")
 
-    assert "changed while you were editing" in response.text
+    assert "changed or deleted while you were editing" in response.text
     assert post.title == "Their title"
+
+
+def test_save_of_a_deleted_post_keeps_the_typed_text(submit_post):
+    response = submit_post(uuid4(), revision=1, body_md="An hour of work")
+
+    assert "changed or deleted while you were editing" in response.text
+    assert "An hour of work</textarea>" in response.text
 
 
 def test_refused_save_can_be_repeated(submit_post):
