@@ -54,10 +54,10 @@ export async function startServer(options: ServerOptions): Promise<TestServer> {
 }
 
 /** Starts the API, worker and stand-ins on a temporary database, which `stop` removes. */
-export function startBackend(): Promise<TestServer> {
+export function startBackend(...flags: string[]): Promise<TestServer> {
   return startServer({
     command: "poetry",
-    args: ["-C", "server", "run", "python", "-u", "-m", "dev", "--temporary"],
+    args: ["-C", "server", "run", "python", "-u", "-m", "dev", "--temporary", ...flags],
     readyPattern: /^API ready at (\S+)/,
   });
 }
