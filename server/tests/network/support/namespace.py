@@ -19,7 +19,7 @@ SERVER_DIRECTORY = Path(__file__).resolve().parents[3]
 OVERLAY_DIRECTORIES = ("etc", "var", "usr/share/dns")
 CLONE_NEWNET = 0x40000000
 
-# At expiry the command is killed and subprocess.TimeoutExpired is raised.
+# At expiry the command and its children are killed, and `run` raises with their output.
 COMMAND_TIMEOUT_S = 120.0
 # At expiry a process that ignored its stop signal gets SIGKILL.
 STOP_TIMEOUT_S = 15.0
@@ -117,10 +117,9 @@ class Namespace:
     ) -> str:
         """Run `command` to its end and return its standard output."""
         result = subprocess.run(
-            self.wrap_command(*command),
+            self.wrap_command("timeout", "--verbose", "--signal=KILL", str(timeout_s), *command),
             input=input_text,
             env=_build_environment(environment),
-            timeout=timeout_s,
             capture_output=True,
             text=True,
             check=False,

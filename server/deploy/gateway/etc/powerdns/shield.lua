@@ -24,7 +24,7 @@ local PROBE_NAME = "probe.stateside.invalid"
 -- NXDOMAIN for this name tells Firefox not to enable DNS over HTTPS by default.
 local CANARY_NAME = "use-application-dns.net"
 -- At expiry a phone asks again, and sees a change of mode or list.
-local LOCAL_ANSWER_TTL_S = 10
+local LOCAL_ANSWER_TTL_S = 60
 
 local local_address = ffi.new("const uint8_t *[1]")
 local local_address_size = ffi.new("size_t[1]")
