@@ -29,7 +29,6 @@ const FACE_ID_DESCRIPTIONS = {
 /** Permissions that the template and libraries declare for features that the app does not use. */
 const BLOCKED_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
-  "android.permission.READ_MEDIA_IMAGES",
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.WRITE_EXTERNAL_STORAGE",
   // Maven dependencies of expo-application and expo-notifications: install referrer, remote push.

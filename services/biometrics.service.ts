@@ -6,8 +6,8 @@ import {
   SecurityLevel,
   type LocalAuthenticationError,
 } from "expo-local-authentication";
-import * as ScreenCapture from "expo-screen-capture";
-import { Platform } from "react-native";
+
+import { loadAppSwitcherModule } from "@/modules/app-switcher";
 
 /** `unavailable` means that the phone has no screen lock, so there is nothing to check against. */
 export type AuthenticationResult = "success" | "canceled" | "failure" | "unavailable";
@@ -30,7 +30,6 @@ const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
   "system_cancel",
   "app_cancel",
 ];
-const MAX_BLUR_INTENSITY = 1;
 
 async function isAvailable(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
@@ -43,18 +42,11 @@ async function authenticate(prompt: AuthenticationPrompt): Promise<Authenticatio
   return CANCELLATION_ERRORS.includes(result.error) ? "canceled" : "failure";
 }
 
-function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
-  if (Platform.OS === "ios") {
-    return isEnabled
-      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.disableAppSwitcherProtectionAsync();
+export function createBiometricsService(appSwitcher = loadAppSwitcherModule()): BiometricsService {
+  async function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
+    if (!appSwitcher) throw new Error("The AppSwitcher module is not linked into this build");
+    await appSwitcher.setPreviewHidden(isEnabled);
   }
-  // Android's FLAG_SECURE blanks the app switcher's preview, and blocks screenshots with it.
-  return isEnabled
-    ? ScreenCapture.preventScreenCaptureAsync()
-    : ScreenCapture.allowScreenCaptureAsync();
-}
 
-export function createBiometricsService(): BiometricsService {
   return { isAvailable, authenticate, setAppSwitcherProtection };
 }

@@ -55,9 +55,13 @@ describe("the Android project", () => {
   const appDirectory = path.join(prebuildProject("android"), "app");
   const libraryDirectories = findLibraryDirectories();
 
-  it("links the tunnel module", () => {
-    assert.ok(libraryDirectories.includes(path.join(ROOT_DIRECTORY, "modules/vpn-tunnel/android")));
-  });
+  for (const moduleName of ["app-switcher", "vpn-tunnel"]) {
+    it(`links the ${moduleName} module`, () => {
+      const moduleDirectory = path.join(ROOT_DIRECTORY, "modules", moduleName, "android");
+
+      assert.ok(libraryDirectories.includes(moduleDirectory));
+    });
+  }
 
   it("requests exactly the permissions that docs/store-listing.md explains", async () => {
     const permissions = await mergePermissions([appDirectory, ...libraryDirectories]);

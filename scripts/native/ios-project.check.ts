@@ -63,7 +63,7 @@ describe("the app target", () => {
     assert.deepEqual(embeddedPaths, ["PacketTunnel.appex"]);
   });
 
-  it("links both local modules", () => {
+  it("links the local modules", () => {
     const { modules } = runAutolinking<{ modules: { pods: { podName: string }[] }[] }>(
       "resolve",
       "apple",
@@ -71,6 +71,7 @@ describe("the app target", () => {
 
     const podNames = modules.flatMap(({ pods }) => pods).map((pod) => pod.podName);
 
+    assert.ok(podNames.includes("AppSwitcher"));
     assert.ok(podNames.includes("VpnTunnel"));
     assert.ok(podNames.includes("StoreBilling"));
   });

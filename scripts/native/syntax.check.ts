@@ -12,7 +12,9 @@ function parseSwift(filePaths: string[]): void {
 }
 
 it("passes ktlint on every Kotlin file", () => {
-  const filePaths = findFiles("modules/vpn-tunnel/android/src", ".kt");
+  const filePaths = ["app-switcher", "vpn-tunnel"].flatMap((moduleName) =>
+    findFiles(`modules/${moduleName}/android/src`, ".kt"),
+  );
 
   assert.doesNotThrow(() => runCommand("ktlint", filePaths));
 });
