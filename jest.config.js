@@ -17,6 +17,12 @@ function createProject(displayName, platform, overrides) {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     modulePathIgnorePatterns: ["<rootDir>/(server|android|ios)/"],
+    // Metro uses this package's source, whose worklets the prebuilt files lack.
+    moduleNameMapper: {
+      "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+        "react-native-gesture-handler/src/components/$1",
+    },
     // As in a build, React Compiler processes the app's source and no package.
     transform: {
       "/node_modules/.+\\.[jt]sx?$": createTransform({ platform }),

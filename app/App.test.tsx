@@ -42,3 +42,12 @@ it("recovers from a rendering error on retry", async () => {
 
   expect(await screen.findByText("Recovered")).toBeOnTheScreen();
 });
+
+it("asks for the password after a reinstall that kept the keychain", async () => {
+  const services = createTestServices();
+  services.storage.items.clear();
+
+  await renderApp(services);
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@
 
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { App } from "@/app/App";
 import { createCommonServices } from "@/app/createCommonServices";
@@ -38,7 +38,7 @@ const config = createDevConfig();
 const commonServices = createCommonServices({ config, secureStorage });
 const services: Services = {
   ...commonServices,
-  billing: createFakeBilling({ apiUrl: config.apiUrl, fetch, storage: commonServices.storage }),
+  billing: createFakeBilling({ api: commonServices.api, apiUrl: config.apiUrl, fetch }),
   biometrics,
   push: createFakePushGateway(),
   sharing,
@@ -48,10 +48,18 @@ const services: Services = {
 function DevApp(): ReactNode {
   return (
     <>
-      <App services={services} />
+      <View style={[styles.app, isBrowser && styles.browserApp]}>
+        <App services={services} />
+      </View>
       {fakeTunnel && <FakeTunnelLabel tunnel={fakeTunnel} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  // Leaves room for the label. A stack that fills the whole page would also scroll its headers.
+  browserApp: { marginTop: 12 },
+});
 
 registerRootComponent(DevApp);

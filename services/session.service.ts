@@ -16,6 +16,9 @@ const STORAGE_KEY = "session";
 /** An access token with less than this time left is refreshed before it is used. */
 const EXPIRY_MARGIN_MS = 30_000;
 
+/** Until expiry, new tokens are used whatever the phone's clock says, because it may be ahead. */
+const MIN_TOKEN_LIFETIME_MS = 5 * 60_000;
+
 const tokensSchema = z.object({ access_token: z.string(), refresh_token: z.string() });
 const sessionSchema = z.object({
   tokens: tokensSchema.optional(),
@@ -75,6 +78,7 @@ export function createSessionService({
   const listeners = new Set<(reason: string) => void>();
   /** Undefined until secure storage has been read. */
   let session: Session | undefined;
+  let lastSaveTimeMs = 0;
   let pendingRefresh: Promise<void> | null = null;
 
   async function loadSession(): Promise<Session> {
@@ -91,6 +95,7 @@ export function createSessionService({
 
   function saveSession(nextSession: Session): Promise<void> {
     session = nextSession;
+    lastSaveTimeMs = Date.now();
     return secureStorage.setItem(STORAGE_KEY, JSON.stringify(nextSession));
   }
 
@@ -136,7 +141,8 @@ export function createSessionService({
     getAccessToken: async () => {
       const accessToken = (await loadSession()).tokens?.access_token;
       if (accessToken === undefined) return null;
-      return isExpired(accessToken) ? refreshAccessToken(accessToken) : accessToken;
+      const isNew = Date.now() - lastSaveTimeMs < MIN_TOKEN_LIFETIME_MS;
+      return !isNew && isExpired(accessToken) ? refreshAccessToken(accessToken) : accessToken;
     },
     refreshAccessToken,
     endSession,

@@ -46,13 +46,14 @@ function setDefaultResponses({ setResponse }: FakeApi): void {
   setResponse("GET /alerts", { alerts: [] });
 }
 
-/** Signed in, subscribed and registered. With `signedIn: false`, a fresh install. */
+/** Signed in, subscribed and registered. With `signedIn: false`, it has no account data. */
 export function createTestServices({ signedIn = true } = {}) {
   const fakeApi = createFakeApi();
   const storeKit = createFakeStoreKit();
   const storage = createFakeStorage();
   const secureStorage = createFakeStorage();
   setDefaultResponses(fakeApi);
+  storage.seedItem("hasLaunched", true);
 
   if (signedIn) {
     const { id, assigned_ip } = buildDevice();

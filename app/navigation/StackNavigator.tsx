@@ -54,7 +54,7 @@ export function StackNavigator(): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : undefined }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : undefined }}
     >
       {isSignedIn ? (
         <Stack.Group>

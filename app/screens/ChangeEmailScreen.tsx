@@ -22,7 +22,7 @@ export function ChangeEmailScreen({ navigation }: RootStackScreenProps<"ChangeEm
           ltr="subtitle"
         />
       </List>
-      <ChangeEmailForm onSuccess={navigation.goBack} />
+      <ChangeEmailForm onSuccess={() => navigation.isFocused() && navigation.goBack()} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export function ChangePasswordScreen({
   return (
     <Screen title={t("changePassword.title")}>
       <Text color="secondary">{t("changePassword.intro")}</Text>
-      <ChangePasswordForm onSuccess={navigation.goBack} />
+      <ChangePasswordForm onSuccess={() => navigation.isFocused() && navigation.goBack()} />
       <Button
         variant="text"
         label={t("auth:signIn.forgotPassword")}

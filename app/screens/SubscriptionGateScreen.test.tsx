@@ -7,6 +7,7 @@ import { TRANSACTION } from "@/test/fakes/fakeStoreKit";
 import { buildSubscription, NO_SUBSCRIPTION, TEST_ACCOUNT } from "@/test/fixtures";
 import { renderScreen } from "@/test/render";
 import { createTestServices } from "@/test/services";
+import { advanceTime, enableFakeTimers } from "@/test/tunnel";
 
 const PENDING_SUBSCRIPTION = buildSubscription(
   { has_access: false, access_expires_at: null, renewing_stores: [] },
@@ -102,12 +103,12 @@ describe("a purchase", () => {
   });
 
   it("says not to buy again when it is still pending at the timeout", async () => {
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+    enableFakeTimers();
     services.fakeApi.setResponse("POST /subscription/verify", PENDING_SUBSCRIPTION);
     await renderScreen("SubscriptionGate", services);
     await pressButton("Subscribe");
 
-    await act(() => jest.advanceTimersByTimeAsync(ACTIVATION_TIMEOUT_MS));
+    await advanceTime(ACTIVATION_TIMEOUT_MS);
 
     expect(await screen.findByText(/taking longer than usual.*Don't buy again/)).toBeOnTheScreen();
   });

@@ -3,12 +3,13 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BrandHero } from "@/features/auth/BrandHero";
 import { Benefits } from "@/features/subscription/Benefits";
 import { Checkout } from "@/features/subscription/Checkout";
 import { PastDueBanner } from "@/features/subscription/PastDueBanner";
 import { hasAccess, useSubscription } from "@/features/subscription/useSubscription";
 import type { RootStackScreenProps } from "@/types/navigation";
-import { Button, IconTile, Screen, Text } from "@/ui";
+import { Button, Screen } from "@/ui";
 
 export function SubscriptionGateScreen({
   navigation,
@@ -31,10 +32,7 @@ export function SubscriptionGateScreen({
         />
       }
     >
-      <IconTile solid icon="shield-star" size="lg" />
-      <Text role="heading" variant="largeTitle">
-        {t("gate.title")}
-      </Text>
+      <BrandHero title={t("gate.title")} emblemRatio={0.14} />
       <Benefits />
       <PastDueBanner />
       <Checkout />

@@ -3,8 +3,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BrandHero } from "@/features/auth/BrandHero";
 import { SessionEndNotice } from "@/features/auth/SessionEndNotice";
-import { WelcomeHero } from "@/features/auth/WelcomeHero";
 import { TunnelNotice } from "@/features/tunnel/TunnelNotice";
 import type { RootStackScreenProps } from "@/types/navigation";
 import { Button, IconButton, Inline, List, ListItem, Screen } from "@/ui";
@@ -20,7 +20,7 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<"Welcome">): 
         onPress={() => navigation.navigate("LanguageSettings")}
       />
       <IconButton
-        icon="lifebuoy"
+        icon="help-circle-outline"
         label={t("welcome.help")}
         onPress={() => navigation.navigate("Help")}
       />
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<"Welcome">): 
     <Screen headerAction={headerAction} footer={footer}>
       <SessionEndNotice />
       <TunnelNotice />
-      <WelcomeHero />
+      <BrandHero title="Stateside" message={t("welcome.tagline")} emblemRatio={0.2} />
       <List>
         <ListItem
           icon="eye-off-outline"

@@ -1,16 +1,14 @@
 /** Billing that sells receipts of the development server's fake store, which activates them after 2 s. */
 
-import { AppError } from "@/lib/errors";
+import type { ApiClient, ApiSchemas } from "@/services/api/client";
+import { unwrapResponse } from "@/services/api/errors";
 import type { Fetch } from "@/services/api/transport";
 import type { Billing, PlanId, Purchase } from "@/services/billing.service";
-import type { StorageService } from "@/services/storage.service";
-
-const RECEIPT_STORAGE_KEY = "devReceipt";
 
 interface FakeBillingOptions {
+  api: ApiClient;
   apiUrl: string;
   fetch: Fetch;
-  storage: StorageService;
 }
 
 export function createFakeReceipt(
@@ -25,8 +23,14 @@ function toPurchase(receipt: string): Purchase {
   return { id: receipt, store: "app_store", receipt };
 }
 
-export function createFakeBilling({ apiUrl, fetch, storage }: FakeBillingOptions): Billing {
-  let isCanceled = false;
+export function createFakeBilling({ api, apiUrl, fetch }: FakeBillingOptions): Billing {
+  /** The fake store has no account of its own, so its purchases are the signed-in account's. */
+  async function listSubscriptions(): Promise<ApiSchemas["ExportedSubscription"][]> {
+    const { subscriptions } = await unwrapResponse(api.GET("/account/export"));
+    return subscriptions.filter(
+      ({ store, status }) => store === "app_store" && status !== "expired",
+    );
+  }
 
   return {
     getStatus: () => "available",
@@ -34,32 +38,28 @@ export function createFakeBilling({ apiUrl, fetch, storage }: FakeBillingOptions
       { id: "yearly", displayPrice: "$59.99", price: 59.99 },
       { id: "monthly", displayPrice: "$9.99", price: 9.99 },
     ],
-    purchasePlan: async (planId, accountId) => {
-      const receipt = createFakeReceipt(planId, accountId, Date.now());
-      await storage.setItem(RECEIPT_STORAGE_KEY, receipt);
-      return { status: "purchased", purchase: toPurchase(receipt) };
-    },
-    restorePurchases: async () => {
-      const receipt = await storage.getItem(RECEIPT_STORAGE_KEY);
-      return receipt === null ? [] : [toPurchase(receipt)];
-    },
+    purchasePlan: async (planId, accountId) => ({
+      status: "purchased",
+      purchase: toPurchase(createFakeReceipt(planId, accountId, Date.now())),
+    }),
+    restorePurchases: async () =>
+      (await listSubscriptions()).map(({ provider_ref }) => toPurchase(provider_ref)),
     getUnfinishedPurchases: async () => [],
     finishPurchase: async () => {},
     onPurchase: () => () => {},
-    /** Each visit to the store's page cancels the last purchase, or resumes it. */
+    /** A visit to the store's page cancels an active subscription, and activates any other. */
     openManagePage: async () => {
-      const receipt = await storage.getItem(RECEIPT_STORAGE_KEY);
-      if (receipt === null) throw new AppError("store_unavailable", "This phone bought nothing");
-      isCanceled = !isCanceled;
-      await fetch(`${apiUrl}/dev/store/status`, {
-        method: "POST",
-        headers: { "Content-Type": "application/json" },
-        body: JSON.stringify({
-          store: "app_store",
-          receipt,
-          status: isCanceled ? "canceled" : "active",
-        }),
-      });
+      for (const { store, provider_ref: receipt, status } of await listSubscriptions()) {
+        await fetch(`${apiUrl}/dev/store/status`, {
+          method: "POST",
+          headers: { "Content-Type": "application/json" },
+          body: JSON.stringify({
+            store,
+            receipt,
+            status: status === "active" ? "canceled" : "active",
+          }),
+        });
+      }
     },
   };
 }

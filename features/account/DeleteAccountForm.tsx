@@ -9,10 +9,11 @@ import { passwordSchema } from "@/features/auth/schemas";
 import { useApiForm } from "@/features/auth/useApiForm";
 import { useOpenManagePage } from "@/features/subscription/useOpenManagePage";
 import { useSubscription } from "@/features/subscription/useSubscription";
-import { useDisconnectAndWait } from "@/features/tunnel/useDisconnectAndWait";
 import { unwrapResponse } from "@/services/api/errors";
 import { useServices } from "@/services/ServicesContext";
 import { Banner, Button } from "@/ui";
+
+import { useSendDisconnected } from "./useSendDisconnected";
 
 const APP_STORE_MANAGE_URL = "https://apps.apple.com/account/subscriptions";
 
@@ -21,7 +22,7 @@ const schema = z.object({ password: passwordSchema });
 export function DeleteAccountForm(): ReactNode {
   const { t } = useTranslation(["account", "auth"]);
   const { api, session } = useServices();
-  const disconnectAndWait = useDisconnectAndWait();
+  const sendDisconnected = useSendDisconnected();
   const openManagePage = useOpenManagePage();
   const renewingStores = useSubscription().data?.renewing_stores ?? [];
   const { control, isSubmitting, submitForm } = useApiForm({
@@ -29,9 +30,7 @@ export function DeleteAccountForm(): ReactNode {
     defaultValues: { password: "" },
     errorFields: { wrong_password: "password" },
     onSubmit: async (body) => {
-      // The request removes this phone's peer, so its reply could not return through the tunnel.
-      await disconnectAndWait();
-      await unwrapResponse(api.DELETE("/account", { body }));
+      await sendDisconnected(() => unwrapResponse(api.DELETE("/account", { body })));
       await session.endSession("account_deleted");
     },
   });

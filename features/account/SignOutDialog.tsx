@@ -4,16 +4,23 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDisconnectAndWait } from "@/features/tunnel/useDisconnectAndWait";
 import { ApiError } from "@/services/api/errors";
 import { useServices } from "@/services/ServicesContext";
 import { Banner, ConfirmDialog, useErrorToast } from "@/ui";
 
+import { useSendDisconnected } from "./useSendDisconnected";
+
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation("account");
   const { api, session } = useServices();
-  const disconnectAndWait = useDisconnectAndWait();
+  const sendDisconnected = useSendDisconnected();
   const showErrorToast = useErrorToast();
+
+  async function requestSignOut(): Promise<void> {
+    const { error, response } = await api.POST("/auth/sign-out");
+    // Status 401 means that the sign-in has already ended.
+    if (!response.ok && response.status !== 401) throw new ApiError(response.status, error);
+  }
 
   function signOutLocally(): void {
     session.endSession("signed_out").catch(showErrorToast);
@@ -24,13 +31,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
     isPending,
     isError,
   } = useMutation({
-    mutationFn: async () => {
-      // The request removes this phone's peer, so its reply could not return through the tunnel.
-      await disconnectAndWait();
-      const { error, response } = await api.POST("/auth/sign-out");
-      // Status 401 means that the sign-in has already ended.
-      if (!response.ok && response.status !== 401) throw new ApiError(response.status, error);
-    },
+    mutationFn: () => sendDisconnected(requestSignOut),
     onSuccess: signOutLocally,
   });
 

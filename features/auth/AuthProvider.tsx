@@ -2,6 +2,7 @@
 
 import { type PropsWithChildren, type ReactNode, useCallback } from "react";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 
 import { createRequiredContext } from "@/lib/createRequiredContext";
 import { useServices } from "@/services/ServicesContext";
@@ -38,7 +39,13 @@ export function useProfile(): Profile | null {
 
 export function useSaveProfile(): (profile: Profile) => Promise<void> {
   const store = useProfileStore();
-  return useCallback(({ id, email }) => store.saveState({ profile: { id, email } }), [store]);
+  return useCallback(
+    async ({ id, email }) => {
+      const profile = { id, email };
+      if (!shallow(profile, store.getState().profile)) await store.saveState({ profile });
+    },
+    [store],
+  );
 }
 
 /** Ends the sign-in for a `reason` that the server announced, unless it has already ended. */

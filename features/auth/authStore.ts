@@ -2,6 +2,7 @@
 
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { logError } from "@/lib/errors";
 import type { Services } from "@/services/ServicesContext";
 
 export interface AuthState {
@@ -15,7 +16,25 @@ export interface AuthState {
 
 export type AuthStore = StoreApi<AuthState>;
 
-export async function createAuthStore({ session }: Pick<Services, "session">): Promise<AuthStore> {
+type AuthServices = Pick<Services, "session" | "storage">;
+
+const HAS_LAUNCHED_KEY = "hasLaunched";
+
+/**
+ * The iOS keychain outlives an uninstall, but the settings do not. Without this check, deleting
+ * and reinstalling the app would open the account with the biometric lock off.
+ */
+async function endSessionOfEarlierInstall({ session, storage }: AuthServices): Promise<void> {
+  if ((await storage.getItem(HAS_LAUNCHED_KEY)) !== null) return;
+  if (await session.isSignedIn()) await session.endSession("session_expired");
+  await storage.setItem(HAS_LAUNCHED_KEY, "true");
+}
+
+export async function createAuthStore({ session, storage }: AuthServices): Promise<AuthStore> {
+  await endSessionOfEarlierInstall({ session, storage }).catch((error: unknown) =>
+    logError("Checking for an earlier install", error),
+  );
+
   const isSignedIn = await session.isSignedIn();
   const endReason = await session.getEndReason();
   const store = createStore<AuthState>((set) => ({

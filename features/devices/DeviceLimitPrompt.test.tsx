@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { pressButton, pressControl } from "@/test/actions";
 import { buildDevice } from "@/test/fixtures";
@@ -28,6 +28,17 @@ it("continues when the selected device was already removed elsewhere", async () 
   services.fakeApi.setResponse("POST /devices", buildDevice());
 
   await pressButton("Remove and continue");
+
+  expect(await screen.findByText("This phone is ready to connect.")).toBeOnTheScreen();
+});
+
+it("asks for no removal once the account is below the limit", async () => {
+  await screen.findByRole("radio", { name: "Phone 1" });
+  services.fakeApi.setResponse("GET /devices", { devices: DEVICES.slice(1), max_device_count: 5 });
+  services.fakeApi.setResponse("POST /devices", buildDevice());
+  await act(async () => services.push.sendMessage({ type: "devices_changed" }));
+
+  await pressButton("Add this phone");
 
   expect(await screen.findByText("This phone is ready to connect.")).toBeOnTheScreen();
 });

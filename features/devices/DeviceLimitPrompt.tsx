@@ -20,10 +20,10 @@ function DeviceReplacementForm(): ReactNode {
   const devicesQuery = useDevices();
   const removeDevice = useRemoveDevice();
   const registerDevice = useRegisterDevice();
-  const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const replacement = useMutation({
-    mutationFn: async (device: Device) => {
-      await removeDevice(device);
+    mutationFn: async (device: Device | undefined) => {
+      if (device) await removeDevice(device);
       await registerDevice();
     },
     onSuccess: () => showToast(t("limit.done")),
@@ -40,6 +40,9 @@ function DeviceReplacementForm(): ReactNode {
   }
 
   const { devices, max_device_count: maxCount } = devicesQuery.data;
+  // A device may have been removed since the refusal, here or in the portal.
+  const isAtLimit = devices.length >= maxCount;
+  const selectedDevice = devices.find((device) => device.id === selectedId);
   return (
     <>
       <Text color="secondary">{t("limit.message", { count: maxCount })}</Text>
@@ -48,17 +51,17 @@ function DeviceReplacementForm(): ReactNode {
           <DeviceItem
             key={device.id}
             device={device}
-            selected={device.id === selectedDevice?.id}
-            onPress={() => setSelectedDevice(device)}
+            selected={device.id === selectedId}
+            onPress={() => setSelectedId(device.id)}
           />
         ))}
       </List>
       {replacement.error && <Banner tone="danger" message={getErrorMessage(replacement.error)} />}
       <Button
-        label={t("limit.confirm")}
-        disabled={selectedDevice === null}
+        label={isAtLimit || selectedDevice ? t("limit.confirm") : t("limit.add")}
+        disabled={isAtLimit && !selectedDevice}
         loading={replacement.isPending}
-        onPress={() => selectedDevice && replacement.mutate(selectedDevice)}
+        onPress={() => replacement.mutate(selectedDevice)}
       />
     </>
   );

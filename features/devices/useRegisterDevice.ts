@@ -12,6 +12,7 @@ import { useServices } from "@/services/ServicesContext";
 import {
   type Registration,
   useLimitPromptState,
+  useRegistration,
   useRegistrationStore,
 } from "./RegistrationProvider";
 
@@ -48,10 +49,12 @@ export function useRegisterDevice(): () => Promise<Registration> {
  */
 export function useAutoRegistration(): void {
   const hasAccess = useSubscription().data?.has_access ?? false;
+  const isRegistered = useRegistration() !== null;
+  const shouldRegister = hasAccess || isRegistered;
   const registerDevice = useEffectEvent(useRegisterDevice());
 
   useEffect(() => {
-    if (!hasAccess) return;
+    if (!shouldRegister) return;
     registerDevice().catch((error: unknown) => logError("Registering the device", error));
-  }, [hasAccess]);
+  }, [shouldRegister]);
 }

@@ -25,7 +25,7 @@ export function Benefits(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, paddingBottom: spacing.sm },
+  list: { alignSelf: "center", maxWidth: "100%", gap: spacing.sm, paddingBottom: spacing.sm },
   row: { flexDirection: "row", gap: spacing.md },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -32,10 +32,11 @@ export function QueryProvider({
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage, offlineQueries));
 
-  useEffect(
-    () => appState.onChange((status) => focusManager.setFocused(status === "active")),
-    [appState],
-  );
+  useEffect(() => {
+    const updateFocus = (): void => focusManager.setFocused(appState.getStatus() === "active");
+    updateFocus();
+    return appState.onChange(updateFocus);
+  }, [appState]);
   useEffect(
     () => network.onChange((isConnected) => onlineManager.setOnline(isConnected)),
     [network],

@@ -67,6 +67,16 @@ describe("token refresh", () => {
     expect(fakeApi.getRequests("GET /account")).toHaveLength(1);
   });
 
+  it("does not refresh for each request when the phone's clock is ahead", async () => {
+    jest.useFakeTimers({ now: new Date("2100-01-01"), doNotFake: ["nextTick", "queueMicrotask"] });
+    const { fakeApi, getAccount } = createClient();
+
+    await getAccount();
+    await getAccount();
+
+    expect(fakeApi.getRequests("POST /auth/refresh")).toHaveLength(1);
+  });
+
   it("refreshes only once when the new token is refused too", async () => {
     const { fakeApi, getAccount } = createClient();
     fakeApi.setError("GET /account", 401, "unauthorized");

@@ -1,34 +1,12 @@
-/** Starts the real server on a temporary database, once for all acceptance tests. */
+/** Starts the real server, with an empty blog, once for all acceptance tests. */
 
-import { type ChildProcess, spawn } from "node:child_process";
-import { createInterface } from "node:readline";
-
-/** At expiry the server is stopped and the run fails. */
-const STARTUP_TIMEOUT_MS = 180_000;
+import { startBackend, type TestServer } from "../servers";
 
 declare global {
-  var acceptanceServer: ChildProcess;
+  var acceptanceServer: TestServer;
 }
 
-export default async function startServer(): Promise<void> {
-  const server = spawn(
-    "poetry",
-    ["-C", "server", "run", "python", "-u", "-m", "dev", "--temporary", "--no-posts"],
-    {
-      stdio: ["ignore", "pipe", "inherit"],
-    },
-  );
-  globalThis.acceptanceServer = server;
-  const timer = setTimeout(() => server.kill("SIGTERM"), STARTUP_TIMEOUT_MS);
-
-  process.env.ACCEPTANCE_API_URL = await new Promise<string>((resolve, reject) => {
-    server.on("error", reject);
-    server.on("exit", (code) =>
-      reject(new Error(`The server exited with ${code} before it was ready`)),
-    );
-    createInterface({ input: server.stdout }).on("line", (line) => {
-      const apiUrl = /^API ready at (\S+)/.exec(line)?.[1];
-      if (apiUrl) resolve(apiUrl);
-    });
-  }).finally(() => clearTimeout(timer));
+export default async function startAcceptanceServer(): Promise<void> {
+  globalThis.acceptanceServer = await startBackend("--no-posts");
+  process.env.ACCEPTANCE_API_URL = globalThis.acceptanceServer.url;
 }

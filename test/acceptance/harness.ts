@@ -20,15 +20,17 @@ export const API_URL = String(process.env.ACCEPTANCE_API_URL);
 /** A fresh install. Pass it to `renderApp`, or call its `api` to arrange data without a screen. */
 export function createPhone() {
   const { fakeApi, storeKit, ...services } = createTestServices({ signedIn: false });
-  const { config, secureStorage, storage } = services;
+  const { config, secureStorage } = services;
   let isApiReachable = true;
   const fetch: Fetch = (url, init) =>
     isApiReachable ? nodeFetch(url, init) : Promise.reject(new TypeError("Network request failed"));
+  const { api, session } = createApiServices({ apiUrl: API_URL, fetch, secureStorage });
 
   return {
     ...services,
-    ...createApiServices({ apiUrl: API_URL, fetch, secureStorage }),
-    billing: createFakeBilling({ apiUrl: API_URL, fetch, storage }),
+    api,
+    session,
+    billing: createFakeBilling({ api, apiUrl: API_URL, fetch }),
     config: { ...config, apiUrl: API_URL },
     setApiReachable: (isReachable: boolean) => {
       isApiReachable = isReachable;

@@ -1,15 +1,12 @@
-/** The brand panel at the top of Welcome: the mark inside concentric rings, and the promise. */
+/** The mark inside concentric rings, above a headline. It takes the screen's spare height. */
 
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { spacing, useTheme } from "@/theme";
 import { BrandMark, Text } from "@/ui";
 
-/** The emblem's share of the window height, so that it shrinks on a small phone. */
-const EMBLEM_HEIGHT_RATIO = 0.2;
 const MARK_RATIO = 0.44;
 const RINGS = [
   { radius: "50%", opacity: 0.05 },
@@ -17,10 +14,16 @@ const RINGS = [
   { radius: "32%", opacity: 0.09 },
 ];
 
-export function WelcomeHero(): ReactNode {
-  const { t } = useTranslation("auth");
+interface BrandHeroProps {
+  title: string;
+  message?: string;
+  /** The emblem's share of the window height, so that it shrinks on a small phone. */
+  emblemRatio: number;
+}
+
+export function BrandHero({ title, message, emblemRatio }: BrandHeroProps): ReactNode {
   const { tones } = useTheme();
-  const emblemSize = useWindowDimensions().height * EMBLEM_HEIGHT_RATIO;
+  const emblemSize = useWindowDimensions().height * emblemRatio;
 
   return (
     <View style={styles.hero}>
@@ -42,17 +45,19 @@ export function WelcomeHero(): ReactNode {
         </View>
       </View>
       <Text role="heading" variant="largeTitle" align="center">
-        Stateside
+        {title}
       </Text>
-      <Text color="secondary" align="center">
-        {t("welcome.tagline")}
-      </Text>
+      {message !== undefined && (
+        <Text color="secondary" align="center">
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, paddingHorizontal: spacing.lg },
+  hero: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, paddingHorizontal: spacing.sm },
   emblem: { alignItems: "center", justifyContent: "center", marginBottom: spacing.sm },
   mark: { position: "absolute" },
 });
