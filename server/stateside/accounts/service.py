@@ -5,8 +5,6 @@ from sqlalchemy import delete
 from stateside.accounts.models import User
 from stateside.accounts.queries import reserve_email
 from stateside.accounts.schemas import ProfileUpdate
-from stateside.alerts.schemas import PasswordChangedAlert
-from stateside.alerts.service import raise_alert
 from stateside.auth.models import AuthSession
 from stateside.auth.passwords import hash_password, verify_password
 from stateside.auth.sessions import revoke_sessions
@@ -42,17 +40,15 @@ def change_password(session: AuthSession, current_password: str, new_password: s
 
 
 def replace_password(user: User, new_password: str, kept_session: AuthSession | None) -> None:
-    """Set the password, end every session but `kept_session`, and alert the other devices."""
+    """Set the password, and end every session but `kept_session`.
+
+    An ended session cannot read alerts, so the app shows its sign-out reason as the alert.
+    """
     user.password_hash = hash_password(new_password)
     ended_sessions = AuthSession.user_id == user.id
     if kept_session:
         ended_sessions &= AuthSession.id != kept_session.id
     revoke_sessions(ended_sessions, SignOutReason.PASSWORD_CHANGED)
-    raise_alert(
-        user.id,
-        PasswordChangedAlert(),
-        excluded_device_id=kept_session.device_id if kept_session else None,
-    )
     db.session.commit()
 
 

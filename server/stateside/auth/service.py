@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from stateside.accounts.models import User
 from stateside.accounts.queries import find_user_by_email, reserve_email
@@ -42,8 +42,10 @@ def sign_in(email: str, password: str) -> AuthSession:
     enforce_rate_limit(SIGN_INS_PER_EMAIL_AND_ADDRESS, (email, client_network))
     enforce_rate_limit(SIGN_INS_PER_EMAIL, email)
     user = find_user_by_email(email)
+    # Returns the connection to the pool for the duration of the hash.
+    db.session.commit()
     is_password_correct = verify_password(user, password)
-    if user is None or not is_password_correct:
+    if user is None or not is_password_correct or not _lock_unchanged_password(user):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     return _start_session(user)
 
@@ -84,6 +86,15 @@ def sign_out(session: AuthSession) -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.id == session.id))
     db.session.commit()
     disconnect_session(session.id)
+
+
+def _lock_unchanged_password(user: User) -> bool:
+    """Block password changes until the commit. Return False if one happened since the read.
+
+    Otherwise a session started with the old password could outlive the change.
+    """
+    query = select(User.id).where(User.id == user.id, User.password_hash == user.password_hash)
+    return db.session.scalar(query.with_for_update(read=True)) is not None
 
 
 def _start_session(user: User) -> AuthSession:

@@ -1,7 +1,7 @@
 """Peer and heartbeat routes under /gateway."""
 
 from apiflask import APIBlueprint, EmptySchema
-from flask import request
+from flask import Response, request
 from pydantic import ValidationError
 
 from stateside.error_handlers import convert_validation_error
@@ -16,7 +16,7 @@ blueprint = APIBlueprint("gateway", __name__, url_prefix="/gateway")
 @blueprint.get("/peers")
 @blueprint.auth_required(gateway_auth)
 @blueprint.output(PeerList)
-def list_peers() -> PeerList:
+def list_peers() -> Response:
     """List the devices that have access.
 
     Repeat the `public_key` query parameter, up to 50 times, to list only those keys.
@@ -26,7 +26,8 @@ def list_peers() -> PeerList:
         peer_filter = PeerFilter(public_key=request.args.getlist("public_key"))
     except ValidationError as error:
         raise convert_validation_error(error) from error
-    return PeerList(peers=service.list_peers(peer_filter.public_key))
+    peer_list = service.serialize_peer_list(peer_filter.public_key)
+    return Response(peer_list, mimetype="application/json")
 
 
 @blueprint.post("/heartbeat")
