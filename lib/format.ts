@@ -18,7 +18,7 @@ extend(durationPlugin);
 /** An ISO 8601 string or epoch milliseconds. A `YYYY-MM-DD` string is that day in local time. */
 type DateInput = string | number;
 
-export type Formatter = {
+interface Formatter {
   formatNumber: (value: number) => string;
   /** `percent` ranges from 0 to 100. */
   formatPercent: (percent: number) => string;
@@ -33,7 +33,7 @@ export type Formatter = {
   formatDay: (date: DateInput) => string;
   formatWeekday: (date: DateInput) => string;
   formatTime: (date: DateInput) => string;
-};
+}
 
 const BYTE_UNITS = ["byte", "kilobyte", "megabyte", "gigabyte", "terabyte"] as const;
 const BIT_RATE_UNITS = ["kilobitPerSecond", "megabitPerSecond", "gigabitPerSecond"] as const;

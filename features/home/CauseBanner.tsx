@@ -1,4 +1,4 @@
-/** Explains why the tunnel is not up, and offers the action that helps. */
+/** Explains why the tunnel protects nothing, and offers the action that helps. */
 
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -42,6 +42,10 @@ function useCauseActions(): CauseActions {
     portal_sign_in: signIn,
     server_offline: chooseServer,
     server_unreachable: chooseServer,
+    no_apps_selected: {
+      label: t("action.chooseApps"),
+      onPress: () => navigation.navigate("SplitTunneling"),
+    },
     no_subscription: {
       label: t("action.choosePlan"),
       onPress: () => navigation.navigate("SubscriptionGate"),

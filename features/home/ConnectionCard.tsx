@@ -2,7 +2,7 @@
 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ServerMap } from "@/features/servers/ServerMap";
 import { useServer } from "@/features/servers/useServers";
@@ -17,20 +17,25 @@ import { ConnectButton } from "./ConnectButton";
 import { ProtectionChips } from "./ProtectionChips";
 import { StateDetail } from "./StateDetail";
 
+/** In a shorter window, the map would push the banner that names a problem off the screen. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 export function ConnectionCard(): ReactNode {
   const { t } = useTranslation("tunnel");
   const { tones } = useTheme();
-  const { state, server_id } = useConnectionStatus();
+  const { state, failure, network, server_id } = useConnectionStatus();
   const { label, tone } = useStateAppearance();
   const { connect, disconnect } = useConnectFlow();
   const server = useServer(server_id);
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const hasProblem = failure !== null || network === "captive_portal";
   useAnnouncement(label);
 
   return (
     <Card style={[styles.card, { borderColor: tones[tone].border }]}>
       {tone !== "neutral" && <CardGradient key={tone} tone={tone} />}
       <View>
-        <ServerMap tone={tone} activeCity={server?.city} />
+        {(isWindowTall || !hasProblem) && <ServerMap tone={tone} activeCity={server?.city} />}
         <ConnectButton />
       </View>
       <View>
@@ -65,7 +70,7 @@ export function ConnectionCard(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radius.xl,
     overflow: "hidden",
   },

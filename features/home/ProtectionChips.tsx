@@ -12,10 +12,9 @@ import { Badge, Inline } from "@/ui";
 export function ProtectionChips(): ReactNode {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const { level } = useHealth();
-  const filter = useSettings(({ shieldEnabled, filterMode }) =>
-    shieldEnabled ? filterMode : "off",
-  );
+  const { level, risks } = useHealth();
+  const filterMode = useSettings((settings) => settings.filterMode);
+  const filter = risks.includes("shield_off") || risks.includes("private_dns") ? "off" : filterMode;
 
   return (
     <Inline align="center">

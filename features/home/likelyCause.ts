@@ -1,10 +1,11 @@
-/** Names the most likely reason why the tunnel is not up, from the status and cached data. */
+/** Names the likely reason why the tunnel protects nothing, from the status and cached data. */
 
 import type { ConnectionStatus } from "@/features/tunnel/tunnelStore";
 import type { TunnelFailure } from "@/modules/vpn-tunnel/types";
 
 export type LikelyCause =
   | TunnelFailure
+  | "no_apps_selected"
   | "captive_portal"
   | "portal_sign_in"
   | "no_subscription"
@@ -12,7 +13,7 @@ export type LikelyCause =
   | "server_offline";
 
 interface CauseInput {
-  status: Pick<ConnectionStatus, "state" | "failure" | "network" | "portal_sign_in">;
+  status: ConnectionStatus;
   /** By the cached subscription, which cannot be refreshed while traffic is blocked. */
   hasAccessEnded: boolean;
   isServerOffline: boolean;
@@ -23,7 +24,9 @@ export function findLikelyCause({
   hasAccessEnded,
   isServerOffline,
 }: CauseInput): LikelyCause | null {
-  if (status.state === "connected") return null;
+  if (status.state === "connected") {
+    return status.split_status === "no_apps_selected" ? "no_apps_selected" : null;
+  }
   if (status.portal_sign_in) return "portal_sign_in";
   if (status.network === "captive_portal") return "captive_portal";
   if (status.state === "disconnected" && hasAccessEnded) return "no_subscription";

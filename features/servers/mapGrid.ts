@@ -1,6 +1,6 @@
 /** The contiguous United States as a grid of dots, in the Albers projection. */
 
-export interface GridPoint {
+interface GridPoint {
   x: number;
   y: number;
 }

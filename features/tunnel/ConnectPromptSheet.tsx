@@ -33,8 +33,9 @@ export function ConnectPromptSheet({
 }: ConnectPromptSheetProps): ReactNode {
   const { t } = useTranslation("tunnel");
   const navigation = useNavigation();
-  const { hasSystemSettingsLinks } = useCapabilities();
+  const { hasSystemLockdown, hasSystemSettingsLinks } = useCapabilities();
   const openSystemSettings = useOpenSystemSettings();
+  const isConsentRefused = prompt === "denied" || prompt === "other_vpn_active";
 
   function openScreen(route: "SubscriptionGate" | "SplitTunneling"): void {
     onClose();
@@ -62,7 +63,11 @@ export function ConnectPromptSheet({
           ))}
         </List>
       )}
-      {prompt === "other_vpn_active" && hasSystemSettingsLinks && (
+      {/* Another app's always-on VPN can also refuse the consent, without showing a dialog. */}
+      {prompt === "denied" && hasSystemLockdown && (
+        <Text color="secondary">{t("prompt.denied.noDialogHint")}</Text>
+      )}
+      {isConsentRefused && hasSystemSettingsLinks && (
         <Button
           variant="secondary"
           label={t("action.openVpnSettings")}

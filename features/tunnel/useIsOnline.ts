@@ -2,9 +2,11 @@
 
 import { useTunnel } from "./TunnelProvider";
 
-/** The system counts an open TUN as a network, so the engine's report takes precedence. */
 export function useIsOnline(): boolean {
-  return useTunnel(({ status, isNetworkConnected }) =>
-    status.network === "unknown" ? isNetworkConnected : status.network !== "none",
-  );
+  return useTunnel(({ status, system, isNetworkConnected }) => {
+    // The network service counts an open TUN as a network.
+    if (status.network !== "unknown") return status.network !== "none";
+    // It also reports no network while the system's lockdown blocks this app.
+    return isNetworkConnected || system.networkType !== "none";
+  });
 }

@@ -7,7 +7,7 @@ import { createInterface } from "node:readline";
 import type { VpnTunnelModule } from "@/modules/vpn-tunnel";
 import { createFakeTunnel } from "@/test/fakes/fakeTunnel";
 
-export interface LinuxHost {
+interface LinuxHost {
   nativeModule: VpnTunnelModule;
   stopHost: () => Promise<void>;
 }
