@@ -6,7 +6,7 @@ from io import BytesIO
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from stateside.posts.cover_images import (
     COVER_SIZE,
@@ -48,6 +48,56 @@ def test_exif_orientation_is_applied():
     assert cover.getpixel((600, 650)) == (255, 255, 255)
 
 
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_every_exif_orientation_matches_the_upright_photo(orientation):
+    photo = Image.new("L", (700, 600), "black")
+    photo.paste("white", (0, 0, 200, 300))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    upright = ImageOps.exif_transpose(Image.open(encode_image(photo, "PNG", exif=exif)))
+
+    cover = convert_cover(encode_image(photo, "PNG", exif=exif))
+
+    assert cover == convert_cover(encode_image(upright, "PNG"))
+
+
+def test_photo_with_a_malformed_exif_tag_is_accepted():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Renames Make to XResolution, whose value must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert convert_to_image(create_image_file(exif=malformed_exif)).size == COVER_SIZE
+
+
+@pytest.mark.parametrize("mode", ["RGB", "RGBA"])
+def test_color_profile_is_applied(mode):
+    srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    red_blue_swap = b"bXYZ".join(part.replace(b"bXYZ", b"rXYZ") for part in srgb.split(b"rXYZ"))
+    upload = encode_image(Image.new(mode, COVER_SIZE, "red"), "PNG", icc_profile=red_blue_swap)
+
+    assert convert_to_image(upload).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=2)
+
+
+@pytest.mark.parametrize(
+    ("mode", "image_format", "color", "expected_color"),
+    [("I;16", "PNG", 0x4000, (64, 64, 64)), ("CMYK", "JPEG", (255, 0, 0, 0), (0, 255, 255))],
+)
+def test_color_is_kept_in_any_pixel_format(mode, image_format, color, expected_color):
+    upload = encode_image(Image.new(mode, COVER_SIZE, color), image_format)
+
+    assert convert_to_image(upload).getpixel((0, 0)) == pytest.approx(expected_color, abs=2)
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP", "MPO"])
+def test_first_of_several_frames_is_used(image_format):
+    frames = [Image.new("RGB", COVER_SIZE, "red")]
+    upload = create_image_file(COVER_SIZE, image_format, save_all=True, append_images=frames)
+
+    assert convert_to_image(upload).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=2)
+
+
 def test_transparency_becomes_white():
     upload = encode_image(Image.new("RGBA", COVER_SIZE, (0, 0, 0, 0)), "PNG")
 
@@ -66,6 +116,11 @@ def test_transparency_becomes_white():
 def test_unreadable_file_is_rejected(content):
     with pytest.raises(InvalidCoverError, match="JPEG, PNG or WebP"):
         convert_cover(BytesIO(content))
+
+
+def test_damaged_color_profile_is_named_as_the_cause():
+    with pytest.raises(InvalidCoverError, match="color profile"):
+        convert_cover(create_image_file(icc_profile=b"damaged"))
 
 
 def test_file_over_the_size_limit_is_rejected():
