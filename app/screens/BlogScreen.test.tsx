@@ -76,6 +76,7 @@ describe("at the end of the list", () => {
     );
     await renderScreen("Blog", services);
     fireEvent(await screen.findByText(GUIDE.title), "endReached");
+    await flushPromises();
   }
 
   it("appends the next page", async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "@/test/actions";
 import { renderApp, renderScreen } from "@/test/render";
 import { createTestServices } from "@/test/services";
 
@@ -8,7 +9,7 @@ it("shows the support contact and the version while signed out and offline", asy
   services.fakeApi.setReachable(false);
   await renderApp(services);
 
-  fireEvent.press(screen.getByRole("button", { name: "Help" }));
+  await pressButton("Help");
 
   expect(await screen.findByText(services.config.supportEmail)).toBeOnTheScreen();
   expect(screen.getByText(services.config.appVersion)).toBeOnTheScreen();

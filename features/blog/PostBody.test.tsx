@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import sharedCases from "@/test/markdownCases.json";
 import { renderWithProviders } from "@/test/render";
 import { createTestServices } from "@/test/services";
 
@@ -11,10 +12,29 @@ async function renderMarkdown(markdown: string) {
   return services;
 }
 
+// The server's tests render the same cases.
+it.each(sharedCases)("agrees with the editor's preview on $markdown", async (expected) => {
+  const { links } = await renderMarkdown(expected.markdown);
+
+  for (const link of screen.queryAllByRole("link")) fireEvent.press(link);
+
+  expect(screen.root).toHaveTextContent(expected.text, {
+    exact: false,
+    normalizer: (text) => text,
+  });
+  expect(links.openWebPage.mock.calls.flat()).toEqual(expected.links);
+});
+
 it("gives a heading its role", async () => {
   await renderMarkdown("## Before you travel");
 
   expect(screen.getByRole("heading", { name: "Before you travel" })).toBeOnTheScreen();
+});
+
+it.each(["مرحبا", "## مرحبا"])("aligns %j with the post's direction", async (markdown) => {
+  await renderMarkdown(markdown);
+
+  expect(screen.getByText("مرحبا")).toHaveStyle({ textAlign: "left" });
 });
 
 it("joins the lines of a paragraph with a space", async () => {

@@ -9,6 +9,7 @@ import { radius, spacing, type Theme, useTheme } from "@/theme";
 import { useErrorToast } from "@/ui";
 
 import { PostRenderer, WEB_URL_PATTERN } from "./PostRenderer";
+import { PostTokenizer } from "./PostTokenizer";
 
 const MONOSPACE_FAMILY = Platform.OS === "ios" ? "Menlo" : "monospace";
 
@@ -62,6 +63,7 @@ export function PostBody({ markdown }: { markdown: string }): ReactNode {
 
   return useMarkdown(markdown, {
     renderer: new PostRenderer(openLink),
+    tokenizer: new PostTokenizer(),
     styles: createMarkdownStyles(theme),
     theme: { colors: { border, text, code: surfaceMuted, link: theme.tones.brand.text } },
   });

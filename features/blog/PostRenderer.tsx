@@ -3,6 +3,7 @@
  * pressable, and an image is its alt text, so that a post's body makes no third-party request.
  */
 
+import { decode } from "html-entities";
 import type { ReactNode } from "react";
 import { Text, type TextStyle, View } from "react-native";
 import { Renderer } from "react-native-marked";
@@ -13,6 +14,21 @@ import { Text as ThemedText } from "@/ui";
 export const WEB_URL_PATTERN = /^https?:\/\//i;
 const MAIL_URL_PATTERN = /^mailto:/i;
 
+/** "left" follows the post's direction. The default on iOS follows the phone's language. */
+const START_ALIGNMENT: TextStyle = { textAlign: "left" };
+
+type Content = string | ReactNode[];
+
+/** CommonMark requires an entity's semicolon, which keeps `?a=1&copy=2` intact. */
+function decodeEntities(text: string): string {
+  return decode(text, { scope: "strict" });
+}
+
+/** The library passes source text, in which a single newline stands for a space. */
+function decodeContent(content: Content): Content {
+  return typeof content === "string" ? decodeEntities(content.replaceAll("\n", " ")) : content;
+}
+
 export class PostRenderer extends Renderer {
   private readonly openLink: (url: string) => void;
 
@@ -21,15 +37,26 @@ export class PostRenderer extends Renderer {
     this.openLink = openLink;
   }
 
-  /** In CommonMark, a single newline inside a paragraph is a space. */
-  override text(text: string | ReactNode[], styles?: TextStyle): ReactNode {
-    return super.text(typeof text === "string" ? text.replaceAll("\n", " ") : text, styles);
+  override text(content: Content, styles?: TextStyle): ReactNode {
+    return super.text(decodeContent(content), { ...START_ALIGNMENT, ...styles });
   }
 
-  override heading(text: string | ReactNode[], styles?: TextStyle): ReactNode {
+  override strong(content: Content, styles?: TextStyle): ReactNode {
+    return super.strong(decodeContent(content), styles);
+  }
+
+  override em(content: Content, styles?: TextStyle): ReactNode {
+    return super.em(decodeContent(content), styles);
+  }
+
+  override del(content: Content, styles?: TextStyle): ReactNode {
+    return super.del(decodeContent(content), styles);
+  }
+
+  override heading(content: Content, styles?: TextStyle): ReactNode {
     return (
-      <Text key={this.getKey()} role="heading" style={styles}>
-        {text}
+      <Text key={this.getKey()} role="heading" style={[START_ALIGNMENT, styles]}>
+        {decodeContent(content)}
       </Text>
     );
   }
@@ -38,8 +65,10 @@ export class PostRenderer extends Renderer {
     return super.listItem(children, { flexShrink: 1, paddingBottom: spacing.sm });
   }
 
-  override link(children: string | ReactNode[], href: string, styles?: TextStyle): ReactNode {
-    if (!WEB_URL_PATTERN.test(href) && !MAIL_URL_PATTERN.test(href)) {
+  override link(content: Content, href: string, styles?: TextStyle): ReactNode {
+    const url = decodeEntities(href);
+    const children = decodeContent(content);
+    if (!WEB_URL_PATTERN.test(url) && !MAIL_URL_PATTERN.test(url)) {
       return (
         <ThemedText key={this.getKey()} variant="article">
           {children}
@@ -47,16 +76,16 @@ export class PostRenderer extends Renderer {
       );
     }
     return (
-      <Text key={this.getKey()} role="link" style={styles} onPress={() => this.openLink(href)}>
+      <Text key={this.getKey()} role="link" style={styles} onPress={() => this.openLink(url)}>
         {children}
       </Text>
     );
   }
 
-  override image(_uri: string, alt?: string): ReactNode {
+  override image(_uri: string, alt = ""): ReactNode {
     return (
       <ThemedText key={this.getKey()} variant="articleEmphasis" color="secondary">
-        {alt}
+        {decodeContent(alt)}
       </ThemedText>
     );
   }

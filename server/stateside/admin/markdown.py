@@ -1,6 +1,7 @@
 """Renders a post's Markdown for the editor's preview, with the same restrictions as the app."""
 
 from markdown_it import MarkdownIt
+from markdown_it.common.utils import escapeHtml, unescapeAll
 from markupsafe import Markup
 
 ALLOWED_LINK_PREFIXES = ("https://", "http://", "mailto:")
@@ -16,7 +17,7 @@ _markdown = PostMarkdown("js-default")
 # An inline image would be a request to a third party, so only its alt text is rendered.
 _markdown.add_render_rule(
     "image",
-    lambda _renderer, tokens, index, _options, _env: str(Markup.escape(tokens[index].content)),
+    lambda _renderer, tokens, index, _options, _env: escapeHtml(unescapeAll(tokens[index].content)),
 )
 
 

@@ -1,12 +1,18 @@
 """Rendering of the editor's preview."""
 
+import html
+import json
 import re
+from pathlib import Path
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from stateside.admin.markdown import render_markdown
+
+# The app's PostBody is tested with the same cases, so that the preview agrees with it.
+SHARED_CASES = json.loads((Path(__file__).parents[3] / "test/markdownCases.json").read_bytes())
 
 SYNTAX_FRAGMENTS = [
     *"[]()<>!\"'`\\ \n",
@@ -18,6 +24,14 @@ def test_markdown_is_rendered():
     assert render_markdown("**Bold** [link](https://example.com)") == (
         '<p><strong>Bold</strong> <a href="https://example.com">link</a></p>\n'
     )
+
+
+@pytest.mark.parametrize("case", SHARED_CASES, ids=lambda case: case["markdown"])
+def test_preview_agrees_with_the_app(case):
+    preview = render_markdown(case["markdown"])
+
+    assert case["text"] in preview.striptags()
+    assert [html.unescape(url) for url in re.findall('href="(.+?)"', preview)] == case["links"]
 
 
 def test_html_is_shown_as_text():
