@@ -32,12 +32,37 @@ test("the preview warns when the session has ended", async ({ page, context }) =
   await expect(page.getByRole("alert")).toContainText("The preview is out of date.");
 });
 
+test("saving while offline keeps the text", async ({ page, context }) => {
+  await fillField(page, "Title", "Written on a train");
+  await fillField(page, "Body", "An hour of work");
+  await context.setOffline(true);
+
+  await clickButton(page, "Save draft");
+
+  await expect(page.getByText("The post isn't saved yet.")).toBeVisible();
+  await expect(page.getByLabel("Body")).toHaveValue("An hour of work");
+});
+
+test("a post can be saved after signing in again in another tab", async ({ page, context }) => {
+  await fillField(page, "Title", "Written overnight");
+  await fillField(page, "Body", "An hour of work");
+  await context.clearCookies();
+  const otherTab = await context.newPage();
+  await signIn(otherTab, logins.editor, "/admin/");
+  await expect(otherTab.getByRole("heading", { name: "Posts" })).toBeVisible();
+
+  await clickButton(page, "Save draft");
+
+  await expect(page.getByRole("status")).toHaveText("Post saved.");
+});
+
 test("a failed validation keeps the text and the uploaded cover", async ({ page }) => {
   await fillField(page, "Title", "x".repeat(121));
   await fillField(page, "Body", "An hour of work");
   await page.getByLabel("Upload a cover").setInputFiles("assets/images/icon.png");
   await clickButton(page, "Save draft");
   await expect(page.getByText("Use at most 120 characters.")).toBeVisible();
+  await expect(page.getByRole("img", { name: "Cover" })).toHaveJSProperty("naturalWidth", 1200);
 
   await fillField(page, "Title", "A shorter title");
   await clickButton(page, "Save draft");

@@ -1,7 +1,9 @@
 """The post form and its validation rules."""
 
 import logging
-from uuid import UUID
+from base64 import b64decode, b64encode
+from io import BytesIO
+from uuid import UUID, uuid4
 
 from flask_wtf.file import FileField
 from pydantic import HttpUrl
@@ -61,11 +63,14 @@ class PostForm(PageForm):
     )
     language = SelectField("Language", coerce=Language)
     cover_file = FileField("Upload a cover")
-    cover_url = URLField("Cover URL", [validators.Optional()], filters=[normalize_text])
+    cover_url = URLField("Cover URL", filters=[normalize_text])
     remove_cover = BooleanField("Remove the uploaded cover")
-    # A browser cannot refill a file input, so this carries an upload across a failed validation.
-    uploaded_cover_id = HiddenField(validators=[validators.Optional(), validators.UUID()])
+    # The converted upload in Base64. A browser cannot refill a file input, so this carries it
+    # across a failed validation, and an abandoned form leaves nothing in the bucket.
+    pending_cover = HiddenField()
     revision = HiddenField()
+    # Chosen when the form opens, so that submitting it twice cannot create two posts.
+    new_post_id = HiddenField(default=lambda: str(uuid4()), validators=[validators.UUID()])
 
     def __init__(self, post: Post) -> None:
         super().__init__(obj=post)
@@ -75,18 +80,23 @@ class PostForm(PageForm):
         }
 
     def validate_cover_file(self, field: Field) -> None:
-        if not field.data:
+        if field.data:
+            self.remove_cover.data = False
+            upload = field.data.stream
+        elif self.pending_cover.data and self._keeps_upload():
+            upload = BytesIO(b64decode(self.pending_cover.data))
+        else:
+            self.pending_cover.data = ""
             return
         try:
-            self.uploaded_cover_id.data = str(store_cover(convert_cover(field.data.stream)))
+            self.pending_cover.data = b64encode(convert_cover(upload)).decode()
         except InvalidCoverError as error:
             raise ValidationError(str(error)) from error
-        except ObjectStorageError as error:
-            logger.warning("%s", error)
-            raise ValidationError("The cover couldn't be stored. Try again later.") from error
-        self.remove_cover.data = False
+        self.cover_url.data = ""
 
     def validate_cover_url(self, field: Field) -> None:
+        if not field.data:
+            return
         message = "Enter a full address that starts with https://."
         try:
             url = HttpUrl(field.data)
@@ -104,19 +114,28 @@ class PostForm(PageForm):
                 "below and isn't saved yet. Save again to keep yours instead."
             )
 
-    def get_cover_id(self) -> UUID | None:
-        """Return the uploaded cover that the post will have once the form is saved."""
-        if self.remove_cover.data:
-            return None
-        if self.uploaded_cover_id.data and not self.uploaded_cover_id.errors:
-            return UUID(self.uploaded_cover_id.data)
-        return None if self.cover_url.data else self._post.cover_id
+    def get_kept_cover_id(self) -> UUID | None:
+        """Return the post's stored cover, unless the form removes it or gives a URL instead."""
+        return self._post.cover_id if self._keeps_upload() else None
 
-    def update_post(self) -> None:
-        """Copy the validated values to the post."""
+    def update_post(self) -> bool:
+        """Copy the validated values to the post. Return False if its cover cannot be stored."""
         post = self._post
+        if self.pending_cover.data:
+            try:
+                post.cover_id = store_cover(b64decode(self.pending_cover.data))
+            except ObjectStorageError as error:
+                logger.warning("%s", error)
+                self.cover_file.errors = ["The cover couldn't be stored. Try again later."]
+                return False
+        else:
+            post.cover_id = self.get_kept_cover_id()
         for field in (self.title, self.body_md, self.category, self.language):
             field.populate_obj(post, field.name)
-        post.cover_id = self.get_cover_id()
-        post.cover_url = None if post.cover_id else self.cover_url.data or None
+        post.cover_url = self.cover_url.data or None
+        post.id = post.id or UUID(self.new_post_id.data)
         post.revision += 1
+        return True
+
+    def _keeps_upload(self) -> bool:
+        return not self.remove_cover.data and not self.cover_url.data

@@ -3,8 +3,9 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import abort, flash, redirect, render_template, request, url_for
+from flask import Response, abort, flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
+from flask_wtf.csrf import generate_csrf
 from sqlalchemy import select
 
 from stateside.admin.forms import PostForm, normalize_text
@@ -14,6 +15,7 @@ from stateside.languages import Language
 from stateside.posts import cover_images, service
 from stateside.posts.covers import delete_cover_if_unused
 from stateside.posts.models import Post
+from stateside.transactions import acquire_lock
 from stateside.web.login import get_auth_session, require_login
 from stateside.web.pages import create_page_blueprint, csrf
 
@@ -31,6 +33,8 @@ def authorize_editor() -> ResponseReturnValue | None:
     if not get_auth_session().user.is_editor:
         return render_template("admin/forbidden.html"), HTTPStatus.FORBIDDEN
     request.max_content_length = MAX_REQUEST_BYTES
+    # Flask's default limit for text fields is below the size of PostForm.pending_cover.
+    request.max_form_memory_size = MAX_REQUEST_BYTES
     csrf.protect()
     return None
 
@@ -46,19 +50,26 @@ def list_posts() -> ResponseReturnValue:
 
 @blueprint.route("/posts/new", methods=["GET", "POST"])
 def create_post() -> ResponseReturnValue:
+    if post_id := request.form.get("new_post_id", type=UUID):
+        acquire_lock(f"create-post:{post_id}")
+        if saved_post := db.session.get(Post, post_id, with_for_update=True):
+            return _handle_post_form(saved_post)
     return _handle_post_form(Post(author_id=get_auth_session().user_id, revision=0))
 
 
 @blueprint.route("/posts/<uuid:post_id>", methods=["GET", "POST"])
 def edit_post(post_id: UUID) -> ResponseReturnValue:
-    if request.method == "POST" and db.session.get(Post, post_id, with_for_update=True) is None:
-        # The post was deleted during editing. The form keeps the text and can recreate it.
+    if _was_deleted_during_editing(post_id):
+        # The form keeps the text and can recreate the post.
         return create_post()
     return _handle_post_form(_lock_post(post_id))
 
 
 @blueprint.route("/posts/<uuid:post_id>/translate", methods=["GET", "POST"])
 def translate_post(post_id: UUID) -> ResponseReturnValue:
+    if _was_deleted_during_editing(post_id):
+        # A translation outlives its original as a separate post.
+        return create_post()
     original = _lock_post(post_id)
     if original.language is not Language.ENGLISH:
         abort(HTTPStatus.NOT_FOUND)
@@ -94,6 +105,15 @@ def preview_markdown() -> ResponseReturnValue:
     return render_markdown(request.form["body_md"])
 
 
+@blueprint.get("/csrf-token")
+def get_csrf_token() -> ResponseReturnValue:
+    return Response(generate_csrf(), mimetype="text/plain")
+
+
+def _was_deleted_during_editing(post_id: UUID) -> bool:
+    return request.method == "POST" and db.session.get(Post, post_id, with_for_update=True) is None
+
+
 def _lock_post(post_id: UUID) -> Post:
     """Return the post, locked so that no other save falls between validation and commit."""
     post: Post = db.one_or_404(select(Post).filter_by(id=post_id).with_for_update())
@@ -102,7 +122,8 @@ def _lock_post(post_id: UUID) -> Post:
 
 def _handle_post_form(post: Post) -> ResponseReturnValue:
     form = PostForm(post)
-    if not form.validate_on_submit():
+    previous_cover_id = post.cover_id
+    if not form.validate_on_submit() or not form.update_post():
         return render_template(
             "admin/post_form.html",
             post=post,
@@ -111,8 +132,6 @@ def _handle_post_form(post: Post) -> ResponseReturnValue:
             body_html=render_markdown(form.body_md.data or ""),
             translations=service.list_translations(post.id) if post.id else [],
         )
-    previous_cover_id = post.cover_id
-    form.update_post()
     _save_with_submitted_status(post)
     if previous_cover_id is not None:
         delete_cover_if_unused(previous_cover_id)

@@ -11,7 +11,7 @@ from flask_wtf import CSRFProtect
 from stateside.error_handlers import convert_error
 
 CONTENT_SECURITY_POLICY = (
-    "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' blob:; "
+    "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' blob: data:; "
     "font-src 'self'; connect-src 'self'; form-action 'self'; base-uri 'none'; "
     "frame-ancestors 'none'"
 )

@@ -2,6 +2,7 @@
 
 import re
 from io import BytesIO
+from random import Random
 from unittest.mock import Mock
 
 import pytest
@@ -12,7 +13,7 @@ from stateside.clients.object_storage import ObjectStorageError
 from stateside.posts.cover_images import COVER_SIZE, MAX_UPLOAD_BYTES
 from stateside.posts.covers import store_cover
 from tests.posts.factories import PostFactory
-from tests.posts.images import create_image_file
+from tests.posts.images import create_image_file, encode_image
 from tests.web.browser import submit_form
 
 
@@ -40,6 +41,10 @@ def post(cover_id):
 @pytest.fixture
 def get_cover(client):
     return lambda cover_id: client.get(f"/covers/{cover_id}.jpg", buffered=True)
+
+
+def get_pending_cover(response):
+    return re.search(r'name="pending_cover".*?value="(.+?)"', response.text)[1]
 
 
 def test_upload_is_resized_and_served(submit_post, get_cover):
@@ -80,13 +85,49 @@ def test_storage_outage_keeps_the_typed_text(submit_post, clients, monkeypatch):
 
 def test_upload_survives_a_failed_validation(submit_post, get_cover):
     post = PostFactory()
-    upload = (create_image_file(), "photo.jpg")
-    html = submit_post(post.id, post.revision, title="", cover_file=upload).text
-    uploaded_cover_id = re.search(r'name="uploaded_cover_id".*?value="(.+?)"', html)[1]
+    # Noise compresses worst, so this is as large as a pending cover gets.
+    noise = Image.frombytes("RGB", COVER_SIZE, Random(0).randbytes(1200 * 675 * 3))
+    upload = (encode_image(noise, "PNG"), "photo.png")
+    response = submit_post(post.id, post.revision, title="", cover_file=upload)
+    empty_file_input = (BytesIO(), "")
 
-    submit_post(post.id, post.revision, uploaded_cover_id=uploaded_cover_id)
+    submit_post(
+        post.id,
+        post.revision,
+        pending_cover=get_pending_cover(response),
+        cover_file=empty_file_input,
+    )
 
     assert get_cover(post.cover_id).status_code == 200
+
+
+def test_failed_validation_stores_no_cover(submit_post, clients, monkeypatch):
+    monkeypatch.setattr(clients.object_storage, "put_object", Mock())
+
+    submit_post(title="", cover_file=(create_image_file(), "photo.jpg"))
+
+    clients.object_storage.put_object.assert_not_called()
+
+
+def test_cover_url_replaces_a_pending_upload(submit_post):
+    post = PostFactory()
+    pending_cover = get_pending_cover(
+        submit_post(title="", cover_file=(create_image_file(), "photo.jpg"))
+    )
+    url = "https://example.com/a.jpg"
+
+    submit_post(post.id, post.revision, pending_cover=pending_cover, cover_url=url)
+
+    assert (post.cover_id, post.cover_url) == (None, url)
+
+
+def test_upload_replaces_the_cover_url(submit_post, get_cover):
+    post = PostFactory(cover_url="https://example.com/a.jpg")
+    upload = (create_image_file(), "photo.jpg")
+
+    submit_post(post.id, post.revision, cover_url=post.cover_url, cover_file=upload)
+
+    assert (post.cover_url, get_cover(post.cover_id).status_code) == (None, 200)
 
 
 def test_text_edit_keeps_the_cover(submit_post, post, get_cover):

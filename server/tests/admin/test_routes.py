@@ -39,6 +39,16 @@ def test_new_post_is_saved_as_a_draft(submit_post, editor, emitted_events):
     assert (post.published, post.author_id, emitted_events) == (False, editor.id, [])
 
 
+def test_resubmitted_form_creates_one_post(client, submit_post):
+    html = client.get("/admin/posts/new").text
+    new_post_id = re.search(r'name="new_post_id".*?value="(.+?)"', html)[1]
+
+    submit_post(new_post_id=new_post_id)
+    response = submit_post(new_post_id=new_post_id)
+
+    assert (response.status_code, len(list_posts())) == (200, 1)
+
+
 def test_pasted_text_is_normalized(submit_post):
     submit_post(title="  Title ", body_md="One\r\nTwo\0\r\n")
 
@@ -160,6 +170,12 @@ def test_deleting_an_original_keeps_its_translation(client, editor):
     submit_form(client, f"/admin/posts/{original.id}/delete")
 
     assert list_posts() == [translation]
+
+
+def test_translation_is_saved_if_its_original_was_deleted_meanwhile(submit_post):
+    submit_post(f"{uuid4()}/translate", language="de", body_md="Eine Stunde Arbeit")
+
+    assert [post.body_md for post in list_posts()] == ["Eine Stunde Arbeit"]
 
 
 def test_search_treats_wildcards_as_text(client, editor):

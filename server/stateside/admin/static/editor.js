@@ -1,4 +1,4 @@
-// Enhances the post form: live preview, an upload size check, and a guard for unsaved changes.
+// Enhances the post form: live preview, an upload size check, and guards for unsaved changes.
 
 // At expiry, measured from the last keystroke, the preview is rendered again.
 const PREVIEW_DEBOUNCE_MS = 250;
@@ -9,9 +9,11 @@ const previewTitle = document.getElementById("preview-title");
 const previewBody = document.getElementById("preview-body");
 const previewCover = document.getElementById("preview-cover");
 const previewError = document.getElementById("preview-error");
+const saveError = document.getElementById("save-error");
 
 let hasUnsavedChanges = "unsaved" in form.dataset;
 let previewTimer;
+let isSessionVerified = false;
 
 async function fetchPreview(markdown) {
   const response = await fetch(form.dataset.previewUrl, {
@@ -22,6 +24,13 @@ async function fetchPreview(markdown) {
   });
   if (!response.ok) throw new Error(`Preview request failed: status=${response.status}`);
   return response.text();
+}
+
+// Also takes the current CSRF token, which changes if the editor signs in again in another tab.
+async function verifySession() {
+  const response = await fetch(form.dataset.csrfTokenUrl, { redirect: "error" });
+  if (!response.ok) throw new Error(`CSRF token request failed: status=${response.status}`);
+  csrfToken.value = await response.text();
 }
 
 async function updatePreview() {
@@ -59,15 +68,29 @@ form.addEventListener("input", () => {
   hasUnsavedChanges = true;
 });
 
-// The second click of a double click would submit the form again and duplicate a new post.
+// The second click of a double click would submit the form again and be reported as a conflict.
 for (const button of document.querySelectorAll("button[form]")) {
   button.addEventListener("click", (event) => {
     if (event.detail > 1) event.preventDefault();
   });
 }
 
-form.addEventListener("submit", () => {
-  hasUnsavedChanges = false;
+// Submitting while offline or signed out would replace the page and lose the text.
+form.addEventListener("submit", async (event) => {
+  if (isSessionVerified) {
+    hasUnsavedChanges = false;
+    return;
+  }
+  event.preventDefault();
+  try {
+    await verifySession();
+  } catch {
+    saveError.hidden = false;
+    return;
+  }
+  isSessionVerified = true;
+  form.requestSubmit(event.submitter);
+  isSessionVerified = false;
 });
 
 window.addEventListener("beforeunload", (event) => {

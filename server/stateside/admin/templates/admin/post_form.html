@@ -12,7 +12,11 @@
 {% block back_link %}{{ render_back_link(url_for(".list_posts"), "Posts") }}{% endblock %}
 
 {% block content %}
-  {% set cover_id = form.get_cover_id() %}
+  {% if form.pending_cover.data %}
+    {% set cover_source = "data:image/jpeg;base64," ~ form.pending_cover.data %}
+  {% elif form.get_kept_cover_id() %}
+    {% set cover_source = url_for("covers.get_cover", cover_id=post.cover_id) %}
+  {% endif %}
 
   <div class="inline inline-justified">
     <div class="inline">
@@ -31,6 +35,9 @@
     </div>
   </div>
 
+  <div id="save-error" hidden>
+    {{ render_banner("The post isn't saved yet. Check in another tab that you're online and signed in, then try again.", "danger") }}
+  </div>
   {% if form.revision.errors %}
     {{ render_banner(form.revision.errors[0], "warning") }}
   {% elif form.errors %}
@@ -38,10 +45,11 @@
   {% endif %}
 
   <div class="columns">
-    <form class="card stack" id="post-form" method="post" enctype="multipart/form-data" data-preview-url="{{ url_for('.preview_markdown') }}" {% if form.errors %}data-unsaved{% endif %}>
+    <form class="card stack" id="post-form" method="post" enctype="multipart/form-data" data-preview-url="{{ url_for('.preview_markdown') }}" data-csrf-token-url="{{ url_for('.get_csrf_token') }}" {% if form.errors %}data-unsaved{% endif %}>
       {{ render_csrf_input() }}
       {{ form.revision() }}
-      {{ form.uploaded_cover_id() }}
+      {{ form.new_post_id() }}
+      {{ form.pending_cover() }}
       {# The maxlength attribute would truncate pasted text without a message. #}
       {{ render_field(form.title, dir="auto", maxlength=false) }}
       <div class="field-pair">
@@ -55,7 +63,7 @@
       {%- endset %}
       {{ render_field(form.cover_file, cover_hint, accept="image/jpeg,image/png,image/webp", data_max_bytes=cover_limits.MAX_UPLOAD_BYTES, data_size_message=cover_limits.TOO_MANY_BYTES_MESSAGE) }}
       {{ render_field(form.cover_url, "Instead of an upload. Readers' phones will contact that host, so an upload is more private. It isn't previewed here.", placeholder="https://") }}
-      {% if cover_id or post.cover_id or form.remove_cover.data %}
+      {% if cover_source or post.cover_id or form.remove_cover.data %}
         <label class="inline checkbox">{{ form.remove_cover() }}{{ form.remove_cover.label.text }}</label>
       {% endif %}
     </form>
@@ -66,7 +74,7 @@
         <div id="preview-error" hidden>
           {{ render_banner("The preview is out of date. Before you save, check in another tab that you're online and signed in.", "warning") }}
         </div>
-        <img class="preview-cover" id="preview-cover" alt="Cover" {% if cover_id %}src="{{ url_for('covers.get_cover', cover_id=cover_id) }}"{% else %}hidden{% endif %}>
+        <img class="preview-cover" id="preview-cover" alt="Cover" {% if cover_source %}src="{{ cover_source }}"{% else %}hidden{% endif %}>
         <p class="preview-title" id="preview-title" dir="auto" data-placeholder="Untitled">{{ form.title.data }}</p>
         <div class="stack markdown" id="preview-body" dir="auto" data-placeholder="The body appears here as you type.">{{ body_html }}</div>
       </section>
