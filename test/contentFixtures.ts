@@ -25,6 +25,7 @@ export function buildBreachCheck(overrides: Partial<BreachCheck> = {}): BreachCh
   return {
     id: "check-1",
     email_hash: "0".repeat(64),
+    is_account_email: false,
     checked_at: "2027-01-05",
     watch: false,
     breaches: [{ name: "Example Forum", breach_date: "2020-05-01", data_classes: ["Passwords"] }],

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { BreachCheck } from "@/features/breach/useBreachChecks";
+import { pressButton, pressControl } from "@/test/actions";
 import { buildBreachCheck } from "@/test/contentFixtures";
 import { TEST_ACCOUNT } from "@/test/fixtures";
 import { renderScreen } from "@/test/render";
@@ -29,14 +30,14 @@ function createServices(savedChecks: BreachCheck[] = []) {
   return services;
 }
 
-function submitAddress(email = EMAIL) {
+async function submitAddress(email = EMAIL) {
   fireEvent.changeText(screen.getByLabelText("Email"), email);
-  fireEvent.press(screen.getByRole("button", { name: "Check" }));
+  await pressButton("Check");
 }
 
 async function openSavedResult(services: TestServices, name = EMAIL) {
   await renderScreen("BreachMonitor", services);
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await pressButton(name);
 }
 
 it("starts with the account's email", async () => {
@@ -49,7 +50,7 @@ it("refuses a malformed address without a request", async () => {
   const services = createServices();
   await renderScreen("BreachMonitor", services);
 
-  submitAddress("checked@example");
+  await submitAddress("checked@example");
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/email/i);
   expect(services.fakeApi.getRequests(CHECK_ROUTE)).toEqual([]);
@@ -60,7 +61,7 @@ describe("after a check that finds a breach", () => {
     const services = createServices();
     serveResult(services, CHECK_ROUTE, buildBreachCheck());
     await renderScreen("BreachMonitor", services);
-    submitAddress(" Checked@Example.com ");
+    await submitAddress(" Checked@Example.com ");
     await screen.findByText("Found in 1 breach");
     return services;
   }
@@ -99,7 +100,7 @@ describe("a failed check", () => {
     const services = createServices();
     serveResult(services, CHECK_ROUTE, buildBreachCheck({ breaches: [] }));
     await renderScreen("BreachMonitor", services);
-    submitAddress();
+    await submitAddress();
     await screen.findByText("No breaches found");
     await screen.findByRole("button", { name: "Check", busy: false });
     return services;
@@ -115,17 +116,27 @@ describe("a failed check", () => {
     const services = await checkCleanAddress();
     services.fakeApi.setError(CHECK_ROUTE, status, code);
 
-    submitAddress();
+    await submitAddress();
 
     expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
     expect(screen.queryByText("No breaches found")).toBeNull();
+  });
+
+  it("updates the remaining check count, which another phone may have used", async () => {
+    const services = await checkCleanAddress();
+    services.fakeApi.setError(CHECK_ROUTE, 429, "breach_quota_exceeded");
+    services.fakeApi.setResponse("GET /breach/checks", { checks: [], remaining_check_count: 0 });
+
+    await submitAddress();
+
+    expect(await screen.findByText("0 checks left today")).toBeOnTheScreen();
   });
 
   it("without a network never reads as no breaches", async () => {
     const services = await checkCleanAddress();
     services.fakeApi.setReachable(false);
 
-    submitAddress();
+    await submitAddress();
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/offline/);
     expect(screen.queryByText("No breaches found")).toBeNull();
@@ -138,7 +149,7 @@ it("shows a new breach of a saved address even if the list fails to refresh", as
   services.fakeApi.setResponse(CHECK_ROUTE, buildBreachCheck());
   services.fakeApi.setError("GET /breach/checks", 503, "service_unavailable");
 
-  submitAddress();
+  await submitAddress();
 
   expect(await screen.findByText("Found in 1 breach")).toBeOnTheScreen();
 });
@@ -168,11 +179,33 @@ describe("saved results", () => {
     services.fakeApi.setResponse("DELETE /breach/checks/check-1", null);
     serveSavedChecks(services, []);
 
-    fireEvent.press(screen.getByRole("button", { name: "Delete result" }));
-    fireEvent.press(screen.getByRole("button", { name: "Delete" }));
+    await pressButton("Delete result");
+    await pressButton("Delete");
 
     expect(await screen.findByText("No saved results yet")).toBeOnTheScreen();
     expect(services.secureStorage.items.get("breachAddresses")).not.toContain(EMAIL);
+  });
+
+  it("deletes a result that is already gone from the server without an error", async () => {
+    const services = createServices([buildBreachCheck()]);
+    await openSavedResult(services);
+    services.fakeApi.setError("DELETE /breach/checks/check-1", 404, "not_found");
+    serveSavedChecks(services, []);
+
+    await pressButton("Delete result");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("No saved results yet")).toBeOnTheScreen();
+    expect(screen.queryByText("This item no longer exists.")).toBeNull();
+  });
+
+  it("names the account's address although another phone checked it", async () => {
+    const services = createServices();
+    serveSavedChecks(services, [buildBreachCheck({ is_account_email: true })]);
+
+    await renderScreen("BreachMonitor", services);
+
+    expect(await screen.findByRole("button", { name: TEST_ACCOUNT.email })).toBeOnTheScreen();
   });
 
   it("erases the address of a result that another phone deleted", async () => {
@@ -193,7 +226,7 @@ describe("watching an address", () => {
     serveResult(services, "PATCH /breach/checks/check-1", buildBreachCheck({ watch: true }));
     await openSavedResult(services);
 
-    fireEvent.press(screen.getByRole("switch", { name: "Alert me to new breaches" }));
+    await pressControl("switch", "Alert me to new breaches");
 
     expect(await screen.findByRole("switch", { checked: true, disabled: false })).toBeOnTheScreen();
   });
@@ -203,7 +236,7 @@ describe("watching an address", () => {
     services.fakeApi.setError("PATCH /breach/checks/check-1", 409, "breach_watch_limit_reached");
     await openSavedResult(services);
 
-    fireEvent.press(screen.getByRole("switch", { name: "Alert me to new breaches" }));
+    await pressControl("switch", "Alert me to new breaches");
 
     expect(await screen.findByText(/up to 10 addresses/)).toBeOnTheScreen();
     expect(await screen.findByRole("switch", { checked: false })).toBeOnTheScreen();

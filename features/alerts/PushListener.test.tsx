@@ -66,12 +66,23 @@ describe("alerts", () => {
     const services = createTestServices();
     const server = serveAlerts(services.fakeApi);
     await renderApp(services);
-    server.raiseAlert({ kind: "password_changed" });
+    server.raiseAlert({ kind: "payment_problem" });
 
     await sendMessages(services, { type: "connected" }, { type: "alerts_changed" });
 
     await waitFor(() => expect(server.getPendingIds()).toEqual([]));
     expect(services.push.notifications).toHaveLength(1);
+  });
+
+  it("notifies of a password change that signs this phone out", async () => {
+    const services = createTestServices();
+    await renderApp(services);
+
+    await sendMessages(services, { type: "signed_out", reason: "password_changed" });
+
+    await waitFor(() =>
+      expect(services.push.notifications).toMatchObject([{ title: "Your password was changed" }]),
+    );
   });
 
   it("delivers on the return to the foreground", async () => {

@@ -13,10 +13,9 @@ export const notificationDataSchema = z.object({
   route: z.enum(["Account", "BreachMonitor", "Devices", "Home", "Subscription"]),
 });
 
-type VisibleAlertContent = Exclude<
-  ApiSchemas["AlertResponse"]["content"],
-  { kind: "breach_recheck" }
->;
+export type VisibleAlertContent =
+  | Exclude<ApiSchemas["AlertResponse"]["content"], { kind: "breach_recheck" }>
+  | { kind: "password_changed" };
 
 interface AlertDescription {
   route: z.infer<typeof notificationDataSchema>["route"];

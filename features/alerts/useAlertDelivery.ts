@@ -1,6 +1,6 @@
 /** Delivers alerts while the app runs, and schedules their delivery for when it is closed. */
 
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect } from "react";
 
 import { useNotificationPermission } from "@/features/notifications/useNotificationPermission";
 import { logError } from "@/lib/errors";
@@ -9,19 +9,15 @@ import { useServices } from "@/services/ServicesContext";
 import { deliverAlerts } from "./deliverAlerts";
 
 /**
- * Delivers at start-up, when the permission changes and on each return to the foreground.
- * Returns a function that queues another delivery.
+ * Delivers at start-up, when the permission changes, on each return to the foreground and when
+ * the sign-in ends. Returns a function that queues another delivery.
  */
 export function useAlertDelivery(): () => void {
   const services = useServices();
   const { status: permissionStatus } = useNotificationPermission();
-  const lastDelivery = useRef(Promise.resolve());
 
-  // Deliveries run serially, so that two of them never fetch and show the same alert.
   const enqueueDelivery = useCallback(() => {
-    lastDelivery.current = lastDelivery.current
-      .then(() => deliverAlerts(services))
-      .catch((error: unknown) => logError("Delivering alerts", error));
+    deliverAlerts(services).catch((error: unknown) => logError("Delivering alerts", error));
   }, [services]);
 
   useEffect(() => {
@@ -31,6 +27,8 @@ export function useAlertDelivery(): () => void {
       if (status === "active") enqueueDelivery();
     });
   }, [enqueueDelivery, permissionStatus, services]);
+
+  useEffect(() => services.session.onSessionEnd(enqueueDelivery), [enqueueDelivery, services]);
 
   useEffect(() => {
     services.push

@@ -1,7 +1,6 @@
 /** Provides the store of checked addresses. */
 
 import type { PropsWithChildren, ReactNode } from "react";
-import { useStore } from "zustand";
 
 import { createRequiredContext } from "@/lib/createRequiredContext";
 import { StoreProvider } from "@/services/state/StoreProvider";
@@ -18,9 +17,4 @@ export function BreachProvider({ children }: PropsWithChildren): ReactNode {
       {children}
     </StoreProvider>
   );
-}
-
-/** Undefined if the check was made on another phone or before the last sign-out. */
-export function useCheckedEmail(checkId: string): string | undefined {
-  return useStore(useAddressStore(), (state) => state.emailByCheckId[checkId]);
 }

@@ -10,9 +10,8 @@ import { Card, Divider, ExpandableItem, Text, useAnnouncement } from "@/ui";
 
 import { AdviceList } from "./AdviceList";
 import { BreachList } from "./BreachList";
-import { useCheckedEmail } from "./BreachProvider";
 import { DeleteCheckButton } from "./DeleteCheckButton";
-import type { BreachCheck } from "./useBreachChecks";
+import { type BreachCheck, useCheckedEmail } from "./useBreachChecks";
 import { WatchSwitch } from "./WatchSwitch";
 
 interface CheckCardProps {
@@ -25,7 +24,7 @@ interface CheckCardProps {
 export function CheckCard({ check, isNew = false, onDeleted }: CheckCardProps): ReactNode {
   const { t } = useTranslation("breach");
   const { formatDate } = useFormatter();
-  const email = useCheckedEmail(check.id);
+  const email = useCheckedEmail(check);
   const count = check.breaches.length;
   const hasBreaches = count > 0;
   const date = formatDate(check.checked_at);

@@ -10,13 +10,12 @@ import { useNotificationPermission } from "@/features/notifications/useNotificat
 import { useSettings } from "@/features/settings/SettingsProvider";
 import { ListItem, SwitchItem } from "@/ui";
 
-import { useCheckedEmail } from "./BreachProvider";
-import { type BreachCheck, useSetWatch } from "./useBreachChecks";
+import { type BreachCheck, useCheckedEmail, useSetWatch } from "./useBreachChecks";
 
-function WatchWarning({ checkId }: { checkId: string }): ReactNode {
+function WatchWarning({ check }: { check: BreachCheck }): ReactNode {
   const { t } = useTranslation("breach", { keyPrefix: "watch.paused" });
   const navigation = useNavigation();
-  const hasAddress = useCheckedEmail(checkId) !== undefined;
+  const hasAddress = useCheckedEmail(check) !== undefined;
   const isRegistered = useRegistration() !== null;
   const deviceCount = useDevices().data?.devices.length ?? 0;
   const notifySecurity = useSettings((settings) => settings.notifySecurity);
@@ -66,7 +65,7 @@ export function WatchSwitch({ check }: { check: BreachCheck }): ReactNode {
         disabled={isPending}
         onValueChange={handleValueChange}
       />
-      {check.watch && <WatchWarning checkId={check.id} />}
+      {check.watch && <WatchWarning check={check} />}
     </>
   );
 }

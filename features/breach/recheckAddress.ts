@@ -1,5 +1,6 @@
 /** Answers the server's request to check a watched address again. */
 
+import { createProfileStore } from "@/features/auth/profileStore";
 import { hasErrorCode } from "@/lib/errors";
 import { unwrapResponse } from "@/services/api/errors";
 import type { Services } from "@/services/ServicesContext";
@@ -11,7 +12,10 @@ export async function recheckAddress(
   services: Pick<Services, "api" | "secureStorage">,
   checkId: string,
 ): Promise<void> {
-  const email = (await createAddressStore(services)).getState().emailByCheckId[checkId];
+  const { emailByCheckId } = (await createAddressStore(services)).getState();
+  const { profile } = (await createProfileStore(services)).getState();
+  // A check made on another phone, or before a sign-out, may be of the account's own address.
+  const email = emailByCheckId[checkId] ?? profile?.email;
   if (email === undefined) return;
 
   try {

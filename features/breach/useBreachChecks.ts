@@ -8,7 +8,10 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useStore } from "zustand";
 
+import { useProfile } from "@/features/auth/AuthProvider";
+import { hasErrorCode } from "@/lib/errors";
 import type { ApiSchemas } from "@/services/api/client";
 import { unwrapResponse } from "@/services/api/errors";
 import { queryKeys } from "@/services/api/queryKeys";
@@ -30,7 +33,18 @@ function updateCachedChecks(
     queryKeys.breachChecks,
     (list) => list && { ...list, checks: update(list.checks) },
   );
+}
+
+/** Also follows a failure: the response may have been lost, or another phone may have been first. */
+function refreshChecks(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.breachChecks });
+}
+
+/** Undefined if another phone checked the address, or this one did before the last sign-out. */
+export function useCheckedEmail(check: BreachCheck): string | undefined {
+  const profile = useProfile();
+  const storedEmail = useStore(useAddressStore(), (state) => state.emailByCheckId[check.id]);
+  return storedEmail ?? (check.is_account_email ? profile?.email : undefined);
 }
 
 export function useBreachChecks(): UseQueryResult<BreachCheckList> {
@@ -56,7 +70,7 @@ export function useCheckAddress(): (email: string) => Promise<BreachCheck> {
   const queryClient = useQueryClient();
   const showErrorToast = useErrorToast();
 
-  return async (email) => {
+  async function checkAddress(email: string): Promise<BreachCheck> {
     const check = await unwrapResponse(api.POST("/breach/check", { body: { email } }));
     await saveAddress(addressStore, check.id, email).catch(showErrorToast);
     updateCachedChecks(queryClient, (checks) => [
@@ -64,7 +78,9 @@ export function useCheckAddress(): (email: string) => Promise<BreachCheck> {
       ...checks.filter(({ id }) => id !== check.id),
     ]);
     return check;
-  };
+  }
+
+  return (email) => checkAddress(email).finally(() => refreshChecks(queryClient));
 }
 
 export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, unknown, boolean> {
@@ -80,6 +96,7 @@ export function useSetWatch(checkId: string): UseMutationResult<BreachCheck, unk
         checks.map((check) => (check.id === checkId ? updatedCheck : check)),
       ),
     onError: useErrorToast(),
+    onSettled: () => refreshChecks(queryClient),
   });
 }
 
@@ -94,11 +111,17 @@ export function useDeleteCheck(
 
   return useMutation({
     mutationFn: async () => {
-      await unwrapResponse(api.DELETE("/breach/checks/{check_id}", { params }));
+      await unwrapResponse(api.DELETE("/breach/checks/{check_id}", { params })).catch(
+        (error: unknown) => {
+          // `not_found` means that another phone or an earlier attempt already deleted it.
+          if (!hasErrorCode(error, "not_found")) throw error;
+        },
+      );
       onDeleted?.();
       updateCachedChecks(queryClient, (checks) => checks.filter(({ id }) => id !== checkId));
       await removeAddresses(addressStore, [checkId]);
     },
     onError: useErrorToast(),
+    onSettled: () => refreshChecks(queryClient),
   });
 }

@@ -9,7 +9,7 @@ import { createPersistedStore, type PersistedStore } from "@/services/state/pers
 import { StoreProvider } from "@/services/state/StoreProvider";
 import { useWipeHandler } from "@/services/state/WipeContext";
 
-import { LAST_NOTIFICATION_STORAGE_KEY } from "./showNotificationOnce";
+import { clearLastNotificationId } from "./showNotificationOnce";
 
 const schema = z.object({ hasRequestedPermission: z.boolean() });
 type NotificationsStore = PersistedStore<z.infer<typeof schema>>;
@@ -32,7 +32,7 @@ function createNotificationsStore({ storage }: Services): Promise<NotificationsS
 export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {
   const { push, storage } = useServices();
   useWipeHandler(() => push.stopDelivery());
-  useWipeHandler(() => storage.removeItem(LAST_NOTIFICATION_STORAGE_KEY));
+  useWipeHandler(() => clearLastNotificationId({ storage }));
 
   return (
     <StoreProvider context={NotificationsContext} createStore={createNotificationsStore}>

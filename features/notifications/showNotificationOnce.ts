@@ -3,7 +3,7 @@
 import type { LocalNotification } from "@/services/push.service";
 import type { Services } from "@/services/ServicesContext";
 
-export const LAST_NOTIFICATION_STORAGE_KEY = "lastNotificationId";
+const LAST_NOTIFICATION_STORAGE_KEY = "lastNotificationId";
 
 /** Only the last ID is stored: a delivery stops at its first failure and resumes from there. */
 export async function showNotificationOnce(
@@ -13,4 +13,9 @@ export async function showNotificationOnce(
   if ((await storage.getItem(LAST_NOTIFICATION_STORAGE_KEY)) === notification.id) return;
   await push.showNotification(notification);
   await storage.setItem(LAST_NOTIFICATION_STORAGE_KEY, notification.id);
+}
+
+/** Call this once no delivery remains to be retried. */
+export function clearLastNotificationId({ storage }: Pick<Services, "storage">): Promise<void> {
+  return storage.removeItem(LAST_NOTIFICATION_STORAGE_KEY);
 }

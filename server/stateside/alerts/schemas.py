@@ -27,10 +27,6 @@ class NewDeviceAlert(ResponseModel):
     device_name: str
 
 
-class PasswordChangedAlert(ResponseModel):
-    kind: Literal["password_changed"] = "password_changed"
-
-
 class PaymentProblemAlert(ResponseModel):
     kind: Literal["payment_problem"] = "payment_problem"
 
@@ -41,12 +37,7 @@ class AccessEndingAlert(ResponseModel):
 
 
 AlertContent = (
-    NewBreachAlert
-    | BreachRecheckAlert
-    | NewDeviceAlert
-    | PasswordChangedAlert
-    | PaymentProblemAlert
-    | AccessEndingAlert
+    NewBreachAlert | BreachRecheckAlert | NewDeviceAlert | PaymentProblemAlert | AccessEndingAlert
 )
 
 

@@ -1,6 +1,5 @@
 """Queries the breach source for an address, and converts its failures into API errors."""
 
-import hashlib
 import logging
 
 from stateside.breach.models import StoredBreach
@@ -9,10 +8,6 @@ from stateside.context import get_clients, get_redis, get_redis_key
 from stateside.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
-
-
-def hash_email(email: str) -> str:
-    return hashlib.sha256(email.encode()).hexdigest()
 
 
 def fetch_breaches(email: str) -> list[StoredBreach]:

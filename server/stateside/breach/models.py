@@ -1,5 +1,6 @@
 """Saved breach checks, the daily quota, and the breaches that already triggered a re-check."""
 
+import hashlib
 from datetime import date
 from enum import StrEnum
 from typing import TypedDict
@@ -7,10 +8,15 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from stateside.accounts.models import User
 from stateside.clock import get_today
 from stateside.extensions import Base, UuidPrimaryKey
+
+
+def hash_email(email: str) -> str:
+    return hashlib.sha256(email.encode()).hexdigest()
 
 
 class RecheckState(StrEnum):
@@ -49,6 +55,13 @@ class BreachCheck(Base):
     recheck_requested_on: Mapped[date] = mapped_column(default=get_today)
     # Orders the checks of one day without storing a time of day.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+
+    user: Mapped[User] = relationship()
+
+    @property
+    def is_account_email(self) -> bool:
+        """True if the address is the account's own, which each of the user's phones knows."""
+        return self.email_hash == hash_email(self.user.email)
 
 
 class BreachQuota(Base):

@@ -10,8 +10,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from stateside.alerts.schemas import BreachRecheckAlert, NewBreachAlert
 from stateside.alerts.service import raise_alert
-from stateside.breach.lookup import fetch_breaches, hash_email
-from stateside.breach.models import BreachCheck, KnownBreach, RecheckState, StoredBreach
+from stateside.breach.lookup import fetch_breaches
+from stateside.breach.models import BreachCheck, KnownBreach, RecheckState, StoredBreach, hash_email
 from stateside.breach.service import lock_check
 from stateside.clock import get_today
 from stateside.context import get_settings

@@ -25,6 +25,7 @@ class BreachResponse(ResponseModel):
 class BreachCheckResponse(ResponseModel):
     id: UUID
     email_hash: str
+    is_account_email: bool
     checked_at: date
     watch: bool
     breaches: list[BreachResponse]

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from stateside.breach.lookup import fetch_breaches, hash_email
-from stateside.breach.models import BreachCheck, RecheckState
+from stateside.breach.lookup import fetch_breaches
+from stateside.breach.models import BreachCheck, RecheckState, hash_email
 from stateside.breach.quota import reserve_check
 from stateside.clock import get_today
 from stateside.errors import ApiError, ErrorCode

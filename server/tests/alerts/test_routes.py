@@ -2,7 +2,7 @@
 
 import pytest
 
-from stateside.alerts.schemas import NewDeviceAlert, PasswordChangedAlert, PaymentProblemAlert
+from stateside.alerts.schemas import NewDeviceAlert, PaymentProblemAlert
 from stateside.alerts.service import raise_alert
 from stateside.events import get_user_room
 from stateside.extensions import db
@@ -31,11 +31,11 @@ def commit_alert(user, content, **options):
 
 def test_alerts_are_listed_oldest_first(device, list_alerts):
     commit_alert(device.user, NewDeviceAlert(device_name="Tablet"))
-    commit_alert(device.user, PasswordChangedAlert())
+    commit_alert(device.user, PaymentProblemAlert())
 
     assert [alert["content"] for alert in list_alerts(device)] == [
         {"kind": "new_device", "device_name": "Tablet"},
-        {"kind": "password_changed"},
+        {"kind": "payment_problem"},
     ]
 
 
@@ -47,13 +47,13 @@ def test_identical_pending_alert_is_replaced(device, list_alerts):
 
 
 def test_excluded_device_receives_no_alert(device, list_alerts):
-    commit_alert(device.user, PasswordChangedAlert(), excluded_device_id=device.id)
+    commit_alert(device.user, PaymentProblemAlert(), excluded_device_id=device.id)
 
     assert list_alerts(device) == []
 
 
 def test_another_user_receives_no_alert(device, list_alerts):
-    commit_alert(UserFactory(), PasswordChangedAlert())
+    commit_alert(UserFactory(), PaymentProblemAlert())
 
     assert list_alerts(device) == []
 
@@ -69,7 +69,7 @@ def test_account_without_devices_receives_the_alert(client):
 
 def test_acknowledgement_removes_only_that_devices_copy(client, device, list_alerts):
     other_device = DeviceFactory(user=device.user)
-    commit_alert(device.user, PasswordChangedAlert())
+    commit_alert(device.user, PaymentProblemAlert())
     [alert] = list_alerts(device)
 
     client.delete(f"/alerts/{alert['id']}", headers=create_headers(device))
@@ -78,7 +78,7 @@ def test_acknowledgement_removes_only_that_devices_copy(client, device, list_ale
 
 
 def test_acknowledgement_is_idempotent(client, device, list_alerts):
-    commit_alert(device.user, PasswordChangedAlert())
+    commit_alert(device.user, PaymentProblemAlert())
     [alert] = list_alerts(device)
     client.delete(f"/alerts/{alert['id']}", headers=create_headers(device))
 
@@ -88,7 +88,7 @@ def test_acknowledgement_is_idempotent(client, device, list_alerts):
 
 
 def test_another_user_cannot_acknowledge_the_alert(client, device, list_alerts):
-    commit_alert(device.user, PasswordChangedAlert())
+    commit_alert(device.user, PaymentProblemAlert())
     [alert] = list_alerts(device)
 
     client.delete(f"/alerts/{alert['id']}", headers=create_headers(DeviceFactory()))
@@ -97,14 +97,14 @@ def test_another_user_cannot_acknowledge_the_alert(client, device, list_alerts):
 
 
 def test_commit_emits_an_event_to_the_user(device, emitted_events):
-    commit_alert(device.user, PasswordChangedAlert())
+    commit_alert(device.user, PaymentProblemAlert())
 
     [event] = emitted_events
     assert (event.name, event.room) == ("alerts_changed", get_user_room(device.user_id))
 
 
 def test_rollback_discards_the_alert_and_its_event(device, emitted_events, list_alerts):
-    raise_alert(device.user_id, PasswordChangedAlert())
+    raise_alert(device.user_id, PaymentProblemAlert())
 
     db.session.rollback()
 

@@ -2,8 +2,7 @@
 
 import factory
 
-from stateside.breach.lookup import hash_email
-from stateside.breach.models import BreachCheck
+from stateside.breach.models import BreachCheck, hash_email
 from stateside.clock import get_today
 from tests.factories import ModelFactory, UserFactory
 

@@ -50,6 +50,15 @@ def test_check_stores_only_the_hash_of_the_address(check_email):
     assert "alice" not in row
 
 
+def test_saved_results_mark_the_address_of_the_account(client, headers, user):
+    own_check = BreachCheckFactory(user=user, email=user.email)
+    BreachCheckFactory(user=user, email=EMAIL)
+
+    checks = client.get("/breach/checks", headers=headers).json["checks"]
+
+    assert [check["id"] for check in checks if check["is_account_email"]] == [str(own_check.id)]
+
+
 def test_repeated_check_updates_the_saved_result(check_email, source, user):
     check = BreachCheckFactory(user=user, email=EMAIL, watch=True)
     source.add_breach("Forum", [EMAIL])
