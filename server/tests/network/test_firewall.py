@@ -21,9 +21,12 @@ from tests.network.support.internet import (
     start_origin_server,
 )
 from tests.network.support.nameserver import NAMESERVER_IPV4, NAMESERVER_IPV6
+from tests.network.support.wireguard import FALLBACK_PORT, WIREGUARD_PORT
 
 # More than the burst that the kernel's default ICMP rate limit answers.
 QUERY_COUNT = 20
+TUNNEL_MTU = 1280
+TCP_IPV4_HEADER_SIZE = 40
 
 
 def test_one_peer_cannot_reach_another(shared_device, device):
@@ -110,6 +113,20 @@ def test_resolver_is_unreachable_from_the_uplink(internet, agentless_gateway, cl
         socket.create_connection((UNFILTERED_RESOLVER, 53), timeout=REACHABILITY_TIMEOUT_S)
 
 
+@pytest.mark.parametrize("port", [WIREGUARD_PORT, FALLBACK_PORT])
+def test_nat_gives_no_peer_a_wireguard_port(internet, shared_device, port):
+    with internet.origin.enter(), socket.socket(type=socket.SOCK_DGRAM) as receiver:
+        receiver.settimeout(REQUEST_TIMEOUT_S)
+        receiver.bind((ORIGIN_IPV4, 0))
+        with shared_device.namespace.enter(), socket.socket(type=socket.SOCK_DGRAM) as sender:
+            sender.bind((shared_device.assigned_ip, port))
+
+            sender.sendto(b"datagram", receiver.getsockname())
+            _, (_, observed_port) = receiver.recvfrom(512)
+
+    assert observed_port not in (WIREGUARD_PORT, FALLBACK_PORT)
+
+
 def test_gateway_without_ipv6_rejects_ipv6_at_once(create_device, gateways):
     device = create_device()
     device.connect(gateways[1])
@@ -124,4 +141,4 @@ def test_gateway_clamps_the_segment_size_of_a_client_with_a_larger_mtu(device):
     with device.namespace.enter(), socket.create_connection((ORIGIN_IPV4, ORIGIN_PORT)) as stream:
         segment_size = stream.getsockopt(socket.IPPROTO_TCP, socket.TCP_MAXSEG)
 
-    assert segment_size <= 1240
+    assert segment_size <= TUNNEL_MTU - TCP_IPV4_HEADER_SIZE

@@ -63,6 +63,14 @@ def test_script_error_fails_closed_and_logs_neither_name_nor_client(agentless_ga
     assert not re.search(r"secret|10\.64\.", log)
 
 
+def test_resolver_does_not_start_without_its_script(agentless_gateway):
+    agentless_gateway.resolver.stop()
+    agentless_gateway.namespace.write_file("/etc/powerdns/family.lua", "syntax error")
+
+    with pytest.raises(RuntimeError, match="status 99:\n.*Failed to load Lua script"):
+        agentless_gateway.namespace.run("pdns_recursor")
+
+
 @pytest.fixture
 def api():
     return FakeApi()

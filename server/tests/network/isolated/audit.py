@@ -33,19 +33,16 @@ class Audit:
 
     def find_values(self, *values: str) -> dict[str, list[str]]:
         """Return, by store, each line that contains one of `values` in any letter case."""
-        pattern = re.compile("|".join(map(re.escape, values)), re.IGNORECASE)
-        lines_by_store = {
-            store: [line for line in content.splitlines() if pattern.search(line)]
-            for store, content in self._read_stores().items()
-        }
-        return {store: lines for store, lines in lines_by_store.items() if lines}
+        return _search_stores(self._read_stores(), values)
+
+    def find_kernel_values(self, *values: str) -> dict[str, list[str]]:
+        """Like `find_values`, in the tables that a gateway needs while a client is connected."""
+        run = self._gateway.namespace.run
+        tables = {"wg show": run("wg", "show"), "conntrack": run("conntrack", "--dump")}
+        return _search_stores(tables, values)
 
     def read_logs(self) -> dict[str, str]:
         return {path.name: path.read_text() for path in self.log_paths}
-
-    def read_kernel_tables(self) -> dict[str, str]:
-        run = self._gateway.namespace.run
-        return {"wg show": run("wg", "show"), "conntrack": run("conntrack", "--dump")}
 
     def _read_stores(self) -> dict[str, str]:
         return {
@@ -73,6 +70,15 @@ def format_times(start_time: float, end_time: float) -> list[str]:
         for zone in (UTC, None)
     }
     return [*map(str, seconds), *times_of_day]
+
+
+def _search_stores(stores: dict[str, str], values: tuple[str, ...]) -> dict[str, list[str]]:
+    pattern = re.compile("|".join(map(re.escape, values)), re.IGNORECASE)
+    return {
+        store: lines
+        for store, content in stores.items()
+        if (lines := [line for line in content.splitlines() if pattern.search(line)])
+    }
 
 
 def _read_files(directory: Path) -> str:

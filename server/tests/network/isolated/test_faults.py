@@ -25,8 +25,7 @@ def _restart_stopped_services(backend, gateway):
 def restart_agent_until_failure(gateway):
     """Make the agent fetch the peer list now, and wait until that has failed."""
     log_size = len(gateway.agent.log_path.read_text())
-    gateway.agent.kill()
-    gateway.start_agent()
+    gateway.restart_agent()
     wait_until(
         lambda: "peer reconciliation failed" in gateway.agent.log_path.read_text()[log_size:],
         "the agent has noticed the outage",
@@ -60,11 +59,10 @@ def test_api_agent_and_worker_recover_after_an_outage(backend, gateway, create_d
     backend.start_stopped_services()
     device = create_device()
     device.account.call("POST", "/auth/password-reset", {"email": device.account.email})
+    device.connect(gateway)
 
-    backend.wait_for_mail(device.account.email)
-    # An event sent before the API has resubscribed to Redis is made up for by the reconciliation.
-    timeout_s = RECONCILE_INTERVAL_S + DEFAULT_TIMEOUT_S
-    assert wait_until(lambda: gateway.has_peer(device.public_key), "the peer is added", timeout_s)
+    assert device.fetch_observed_address() == gateway.ipv4
+    assert backend.wait_for_mail(device.account.email)
 
 
 @pytest.mark.parametrize("service", ["api", "postgresql"])

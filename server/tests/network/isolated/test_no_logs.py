@@ -33,9 +33,9 @@ def audit(backend, gateway):
 def journey(internet, backend, gateway, audit):
     """Sign up, subscribe, use the API, connect, browse and roam, with errors along the way."""
     backend.wait_for_scheduler()
-    logs_before = audit.read_logs()
     # Start on a new second, so that no startup message has a time within the journey.
     time.sleep(1)
+    logs_before = audit.read_logs()
     start_time = time.time()
     with closing(Device(internet, backend)) as device:
         use_api(backend, device)
@@ -43,8 +43,7 @@ def journey(internet, backend, gateway, audit):
         device.connect(gateway)
         browse_domain(device, DOMAIN_LABEL)
         device.account.call("GET", "/network/info")
-        device.wifi.set_down()
-        wait_until(device.can_reach, "the tunnel has moved to cellular")
+        device.switch_to_cellular()
     return Journey(device, format_times(start_time, time.time()), logs_before, audit.read_logs())
 
 
@@ -72,24 +71,24 @@ def test_journey_writes_no_log_line_that_the_journal_would_timestamp(journey):
     assert journey.logs_after == journey.logs_before
 
 
-def test_idle_peer_leaves_no_address_in_wireguard_or_conntrack(audit, device, gateway):
-    device.wifi.set_down()
-    wait_until(device.can_reach, "the tunnel has moved to cellular")
+@pytest.fixture
+def expire_sessions(gateway):
+    """Replaces the agent with one whose clock is past the end of every current session."""
+    # Otherwise an entry could expire by itself while the test waits for the agent to delete it.
+    gateway.namespace.run("sysctl", "net.netfilter.nf_conntrack_udp_timeout=600")
+    yield lambda: gateway.restart_agent("tests.network.support.future_agent")
+    gateway.restart_agent()
+
+
+def test_idle_peer_leaves_no_address_in_the_kernel(audit, expire_sessions, device, gateway):
+    device.switch_to_cellular()
     device.close()
-    traces = [*get_public_addresses(device), f"src={device.assigned_ip} "]
+    addresses = [*get_public_addresses(device), f"src={device.assigned_ip} "]
+    assert audit.find_kernel_values(*addresses).keys() == {"wg show", "conntrack"}
 
-    def find_tables_with_traces():
-        tables = audit.read_kernel_tables()
-        return [name for name, text in tables.items() if any(trace in text for trace in traces)]
+    expire_sessions()
 
-    assert find_tables_with_traces() == ["wg show", "conntrack"]
-
-    gateway.agent.stop()
-    gateway.start_agent("tests.network.support.future_agent")
-    wait_until(lambda: not find_tables_with_traces(), "the addresses are erased", timeout_s=25)
-    gateway.agent.stop()
-    gateway.start_agent()
-
+    wait_until(lambda: not audit.find_kernel_values(*addresses), "the addresses are erased")
     assert gateway.has_peer(device.public_key)
 
 

@@ -1,5 +1,6 @@
 """A subscribed account's registered device, which connects with a stock WireGuard client."""
 
+from gateway_agent.config import INTERFACE
 from tests.network.support.account import Account
 from tests.network.support.backend import Backend
 from tests.network.support.client import Client
@@ -22,13 +23,19 @@ class Device(Client):
         self.assigned_ip: str = registration["assigned_ip"]
         self.assigned_ipv6: str = registration["assigned_ipv6"]
 
-    def connect(self, gateway: Gateway, endpoint: str | None = None) -> None:
+    def connect(self, gateway: Gateway) -> None:
         gateway.wait_for_peer(self.public_key)
         connect_stock_client(
             self.namespace,
             self._private_key,
             self.assigned_ip,
             gateway.public_key,
-            endpoint or f"{gateway.ipv4}:{WIREGUARD_PORT}",
+            f"{gateway.ipv4}:{WIREGUARD_PORT}",
         )
         wait_until(self.can_reach, "the tunnel carries traffic")
+
+    def switch_to_cellular(self) -> None:
+        self.wifi.set_down()
+        # A new socket discards the cached Wi-Fi source address, which takes 15 s by itself.
+        self.namespace.run("wg", "set", INTERFACE, "listen-port", "0")
+        wait_until(self.can_reach, "the tunnel has moved to cellular")

@@ -76,11 +76,7 @@ class Gateway:
         )
 
     def start_resolver(self) -> None:
-        self.resolver = self.namespace.start(
-            "resolver",
-            *("pdns_recursor", "--daemon=no", "--write-pid=no", "--disable-syslog"),
-            environment={"RUNTIME_DIRECTORY": "/run/pdns-recursor"},
-        )
+        self.resolver = self.namespace.start("resolver", "pdns_recursor")
         self.namespace.wait_for_port(self.resolver, 53)
 
     def configure_agent(self, api_url: str, server_token: str, ca_path: Path) -> None:
@@ -96,6 +92,10 @@ class Gateway:
         self.agent = self.namespace.start(
             "agent", sys.executable, "-m", module, environment=self._agent_environment
         )
+
+    def restart_agent(self, module: str = "gateway_agent") -> None:
+        self.agent.kill()
+        self.start_agent(module)
 
     def add_peer(self, public_key: str, assigned_ip: str) -> None:
         """Add a peer directly, on a gateway that runs no agent."""

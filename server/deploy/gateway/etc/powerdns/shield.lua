@@ -107,7 +107,7 @@ local function filter_question(query)
   end
 
   local name = query.qname:toStringNoDot():lower()
-  if name == PROBE_NAME then
+  if name == PROBE_NAME and query.qtype == pdns.A then
     return answer_record(query, pdns.A, query.localaddr:toString())
   end
   if name:find("%.invalid$") then
@@ -169,7 +169,7 @@ end
 -- its errors and logs only their source position.
 local function log_error_position(error_value)
   local position = tostring(error_value):match("^[^:]*:%d+") or "an unknown position"
-  pdnslog("shield script failed at " .. position, pdns.loglevels.Critical)
+  pdnslog("shield script failed at " .. position, pdns.loglevels.Error)
 end
 
 local function run_filter(filter, query)
