@@ -14,6 +14,7 @@ from tests.network.support.internet import ORIGIN_IPV4, ORIGIN_IPV6
 from tests.network.support.wireguard import WIREGUARD_PORT
 
 RELAY_IPV4 = "203.0.113.50"
+DISCARD_PORT = 9
 ROUND_TRIP_TIME_S = 1.5
 # Longer than the engine's 15 s handshake timeout, so that a false timeout would show.
 OBSERVATION_S = 20
@@ -103,6 +104,21 @@ def test_upload_arrives_intact(internet, phone, uplink_mtu):
         sender.sendall(payload)
 
     assert received.result() == payload
+
+
+def test_backlog_on_slow_uplink_does_not_fail_reconnect(phone, first_gateway):
+    shaper = f"qdisc add dev {phone.wifi.interface} root tbf rate 2mbit burst 64k limit 10m"
+    phone.namespace.run("tc", *shaper.split())
+    phone.connect(selected_server_id=first_gateway.ipv4)
+    with phone.namespace.enter(), socket.socket(type=socket.SOCK_DGRAM) as connection:
+        for _ in range(50_000):
+            connection.sendto(bytes(1200), (ORIGIN_IPV4, DISCARD_PORT))
+    phone.statuses.clear()
+
+    phone.call_engine("reconnect")
+    phone.wait_for_state("connected")
+
+    assert phone.list_states() == ["reconnecting", "connected"]
 
 
 @pytest.fixture
