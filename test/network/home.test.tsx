@@ -2,6 +2,7 @@
 
 import { screen } from "@testing-library/react-native";
 import { Resolver } from "node:dns/promises";
+import { z } from "zod";
 
 import { createApiServices } from "@/services/api/createApiServices";
 import { createTunnelService } from "@/services/tunnel.service";
