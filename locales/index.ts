@@ -1,5 +1,12 @@
 /** Every string of the app, by language and namespace. English is the source. */
 
+import { namespaces as ar } from "./ar";
+import { namespaces as de } from "./de";
 import { namespaces as en } from "./en";
+import { namespaces as es } from "./es";
+import { namespaces as fr } from "./fr";
+import { namespaces as it } from "./it";
+import { namespaces as ja } from "./ja";
+import { namespaces as pt } from "./pt";
 
-export const resources = { en };
+export const resources = { ar, de, en, es, fr, it, ja, pt };
