@@ -92,3 +92,9 @@ it("renders a table's cells", async () => {
 
   expect(screen.getByText("Family")).toBeOnTheScreen();
 });
+
+it("keeps the spans of a table cell in one text", async () => {
+  await renderMarkdown("| Mode |\n| --- |\n| Blocks **adult** sites |");
+
+  expect(screen.getByText("Blocks adult sites")).toBeOnTheScreen();
+});

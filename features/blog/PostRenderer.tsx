@@ -90,11 +90,13 @@ export class PostRenderer extends Renderer {
     );
   }
 
-  /** Adds the key and the margin that the library omits for a table. */
-  override table(...tableArguments: Parameters<Renderer["table"]>): ReactNode {
+  /** The library omits the key and the margin, and puts each span of a cell on its own line. */
+  override table(...[header, rows, ...styles]: Parameters<Renderer["table"]>): ReactNode {
+    const joinSpans = (cells: ReactNode[][]): ReactNode[][] =>
+      cells.map((spans) => [this.text(spans)]);
     return (
       <View key={this.getKey()} style={{ marginVertical: spacing.sm }}>
-        {super.table(...tableArguments)}
+        {super.table(joinSpans(header), rows.map(joinSpans), ...styles)}
       </View>
     );
   }
