@@ -44,6 +44,8 @@ const unitTests = {
 module.exports = {
   // A test file's first render also transpiles React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // Each test file leaves a copy of the app in memory, so a worker restarts above this size.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createProject("ios", "ios", unitTests),
     createProject("android", "android", unitTests),

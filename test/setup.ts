@@ -29,9 +29,10 @@ notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 const EXPECTED_MESSAGES = [
   // Lines of `logError`, for failures that tests cause.
   / failed: \w+$/,
-  // Caused by the internals of React Navigation and React Native.
+  // Caused by the internals of React Navigation.
   /^InteractionManager has been deprecated/,
-  /^An update to (BottomTabView|StackView|VirtualizedList) inside a test/,
+  // Libraries' timers and a real server's replies arrive between a test's steps.
+  /^An update to \S+ inside a test was not wrapped in act/,
 ];
 
 for (const level of ["warn", "error"] as const) {

@@ -6,6 +6,7 @@ import { deliverAlerts } from "@/features/alerts/deliverAlerts";
 import type { Credentials } from "@/features/auth/schemas";
 import { unwrapResponse } from "@/services/api/errors";
 import { openSocket } from "@/services/api/socket";
+import type { Services } from "@/services/ServicesContext";
 import { renderScreen } from "@/test/render";
 
 import { API_URL, createAccount, createSignedInPhone } from "./harness";
@@ -91,4 +92,34 @@ it("ends the sign-in when the server refuses a removed phone's socket", async ()
   closeSocket = openSocket({ apiUrl: API_URL, session, onMessage: jest.fn() });
 
   await waitFor(async () => expect(await session.getEndReason()).toBe("device_removed"));
+});
+
+describe("a password change on another phone", () => {
+  async function changePassword({ api }: Services, { password }: Credentials) {
+    const body = { current_password: password, new_password: "another password" };
+    await unwrapResponse(api.POST("/account/password", { body }));
+  }
+
+  it("notifies an open app", async () => {
+    const credentials = await createAccount();
+    const otherPhone = await createSignedInPhone(credentials, "Second phone");
+    const phone = await renderConnectedPhone(credentials);
+
+    await changePassword(otherPhone, credentials);
+
+    await waitFor(() =>
+      expect(phone.push.notifications).toMatchObject([{ title: "Your password was changed" }]),
+    );
+  });
+
+  it("notifies a closed app", async () => {
+    const credentials = await createAccount();
+    const otherPhone = await createSignedInPhone(credentials, "Second phone");
+    const phone = await createSignedInPhone(credentials, "First phone");
+    await changePassword(otherPhone, credentials);
+
+    await expect(deliverAlerts(phone)).rejects.toMatchObject({ code: "password_changed" });
+
+    expect(phone.push.notifications).toMatchObject([{ title: "Your password was changed" }]);
+  });
 });
