@@ -67,7 +67,7 @@ def test_resolver_does_not_start_without_its_script(agentless_gateway):
     agentless_gateway.resolver.stop()
     agentless_gateway.namespace.write_file("/etc/powerdns/family.lua", "syntax error")
 
-    with pytest.raises(RuntimeError, match="status 99:\n.*Failed to load Lua script"):
+    with pytest.raises(RuntimeError, match=r"status 99:\n.*Failed to load Lua script"):
         agentless_gateway.namespace.run("pdns_recursor")
 
 

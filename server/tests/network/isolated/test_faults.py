@@ -7,9 +7,8 @@ import signal
 import pytest
 
 from gateway_agent.addresses import STANDARD_RESOLVER
-from gateway_agent.agent import RECONCILE_INTERVAL_S
 from gateway_agent.config import STATE_DIRECTORY
-from tests.network.support.polling import DEFAULT_TIMEOUT_S, wait_until
+from tests.network.support.polling import wait_until
 
 ADS_MARKER = ["ads.blocked.invalid."]
 
