@@ -7,6 +7,7 @@ import { namespaces as es } from "./es";
 import { namespaces as fr } from "./fr";
 import { namespaces as it } from "./it";
 import { namespaces as ja } from "./ja";
+import { namespaces as nl } from "./nl";
 import { namespaces as pt } from "./pt";
 
-export const resources = { ar, de, en, es, fr, it, ja, pt };
+export const resources = { ar, de, en, es, fr, it, ja, nl, pt };
