@@ -9,5 +9,6 @@ import { namespaces as it } from "./it";
 import { namespaces as ja } from "./ja";
 import { namespaces as nl } from "./nl";
 import { namespaces as pt } from "./pt";
+import { namespaces as ru } from "./ru";
 
-export const resources = { ar, de, en, es, fr, it, ja, nl, pt };
+export const resources = { ar, de, en, es, fr, it, ja, nl, pt, ru };
