@@ -10,5 +10,6 @@ import { namespaces as ja } from "./ja";
 import { namespaces as nl } from "./nl";
 import { namespaces as pt } from "./pt";
 import { namespaces as ru } from "./ru";
+import { namespaces as zh } from "./zh";
 
-export const resources = { ar, de, en, es, fr, it, ja, nl, pt, ru };
+export const resources = { ar, de, en, es, fr, it, ja, nl, pt, ru, zh };
