@@ -7,9 +7,10 @@ import { namespaces as es } from "./es";
 import { namespaces as fr } from "./fr";
 import { namespaces as it } from "./it";
 import { namespaces as ja } from "./ja";
+import { namespaces as ko } from "./ko";
 import { namespaces as nl } from "./nl";
 import { namespaces as pt } from "./pt";
 import { namespaces as ru } from "./ru";
 import { namespaces as zh } from "./zh";
 
-export const resources = { ar, de, en, es, fr, it, ja, nl, pt, ru, zh };
+export const resources = { ar, de, en, es, fr, it, ja, ko, nl, pt, ru, zh };
