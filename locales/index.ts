@@ -5,6 +5,7 @@ import { namespaces as de } from "./de";
 import { namespaces as en } from "./en";
 import { namespaces as es } from "./es";
 import { namespaces as fr } from "./fr";
+import { namespaces as hi } from "./hi";
 import { namespaces as it } from "./it";
 import { namespaces as ja } from "./ja";
 import { namespaces as ko } from "./ko";
@@ -13,4 +14,4 @@ import { namespaces as pt } from "./pt";
 import { namespaces as ru } from "./ru";
 import { namespaces as zh } from "./zh";
 
-export const resources = { ar, de, en, es, fr, it, ja, ko, nl, pt, ru, zh };
+export const resources = { ar, de, en, es, fr, hi, it, ja, ko, nl, pt, ru, zh };
