@@ -1,5 +1,6 @@
 """The Celery application and the schedule of periodic tasks."""
 
+import ssl
 from datetime import timedelta
 from typing import Any
 
@@ -62,5 +63,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
             for name, schedule in SCHEDULE_BY_TASK_NAME.items()
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # By default, Kombu accepts any certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     celery.set_default()
     app.extensions["celery"] = celery
