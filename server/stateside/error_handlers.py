@@ -63,6 +63,8 @@ def convert_error(error: Exception) -> ApiError:
                 "body must be valid JSON in UTF-8.",
                 fields={BODY_FIELD: FieldErrorCode.INVALID},
             )
+        case HTTPException(code=int(status_code)) if status_code < 500:
+            return ApiError(ErrorCode.BAD_REQUEST, error.description)
     # The endpoint is logged in place of the path, which may hold an identifier or a token.
     logger.error("Request failed: endpoint=%s", request.endpoint, exc_info=error)
     is_outage = isinstance(error, OUTAGE_ERRORS)

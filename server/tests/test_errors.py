@@ -65,6 +65,13 @@ def test_wrong_method_lists_allowed_methods(client):
     assert "POST" in response.allow
 
 
+def test_unsatisfiable_range_is_no_server_fault(client, caplog):
+    response = client.get("/assets/theme.css", headers={"Range": "bytes=999999-"})
+
+    assert get_error(response) == (400, "bad_request")
+    assert caplog.records == []
+
+
 def test_unexpected_exception_reveals_no_detail(app, client):
     @app.get("/failing")
     def raise_error():
