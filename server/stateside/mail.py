@@ -3,6 +3,7 @@
 import smtplib
 import ssl
 
+from email_validator import validate_email
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
 
@@ -40,10 +41,16 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
     settings = get_settings()
     message = Message(
         subject=subject,
-        recipients=[recipient],
+        recipients=[_encode_address(recipient)],
         body=body,
         sender=(SENDER_NAME, settings.mail_sender),
         reply_to=settings.support_email,
     )
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
         connection.send(message)
+
+
+def _encode_address(email: str) -> str:
+    """Apply IDNA 2008. Flask-Mail applies IDNA 2003, which turns straße.de into strasse.de."""
+    address = validate_email(email, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}"

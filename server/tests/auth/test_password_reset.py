@@ -44,6 +44,14 @@ def test_email_is_in_language_of_account(client, outbox):
     assert "Passwort" in outbox[0].subject
 
 
+def test_email_goes_to_exact_international_domain(client, outbox):
+    user = UserFactory(email="ada@straße.example.com")
+
+    client.post("/auth/password-reset", json={"email": user.email})
+
+    assert outbox[0].recipients == ["ada@xn--strae-oqa.example.com"]
+
+
 def test_unknown_address_gets_same_reply_and_no_email(client, outbox, user):
     expected = request_reset(client, user.email)
 
