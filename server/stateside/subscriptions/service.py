@@ -11,10 +11,12 @@ from stateside.clients.store import (
     PurchaseNotFoundError,
     Store,
     StoreUnavailableError,
+    SubscriptionStatus,
 )
 from stateside.errors import ApiError, ErrorCode, FieldErrorCode
 from stateside.rate_limits import RateLimit, enforce_rate_limit
 from stateside.subscriptions.access import list_subscriptions
+from stateside.subscriptions.models import Subscription
 from stateside.subscriptions.sync import get_store_client, sync_purchase
 
 logger = logging.getLogger(__name__)
@@ -58,9 +60,17 @@ def handle_notification(store: Store, payload: str, bearer_token: str = "") -> N
 def cancel_renewals(user_id: UUID) -> None:
     """Stop the user's Google Play renewals. The App Store has no such call."""
     for subscription in list_subscriptions(user_id):
-        if subscription.store is Store.GOOGLE_PLAY and not subscription.cancel_at_period_end:
+        if subscription.store is Store.GOOGLE_PLAY and _may_renew(subscription):
             with _guard_store_call():
                 get_store_client(subscription.store).cancel_renewal(subscription.reference)
+
+
+def _may_renew(subscription: Subscription) -> bool:
+    """A canceled purchase counts: the user may have restored it since the last notification."""
+    has_ended = (
+        subscription.status is SubscriptionStatus.EXPIRED and subscription.cancel_at_period_end
+    )
+    return not (has_ended or subscription.is_replaced)
 
 
 @contextmanager

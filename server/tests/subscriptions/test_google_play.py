@@ -273,6 +273,34 @@ def test_account_deletion_cancels_renewal(client, subscriber, google_play):
     assert google_play.purchases[TOKEN]["subscriptionState"] == "SUBSCRIPTION_STATE_CANCELED"
 
 
+def test_account_deletion_cancels_renewal_restored_unnoticed(client, subscriber, google_play):
+    google_play.set_purchase(TOKEN, state="CANCELED")
+    google_play.send_notification(client, TOKEN)
+    google_play.set_purchase(TOKEN, state="ACTIVE")
+
+    delete_account(client, subscriber)
+
+    assert google_play.purchases[TOKEN]["subscriptionState"] == "SUBSCRIPTION_STATE_CANCELED"
+
+
+def test_account_deletion_cancels_paused_purchase(client, subscriber, google_play):
+    google_play.set_purchase(TOKEN, state="PAUSED")
+    google_play.send_notification(client, TOKEN)
+
+    delete_account(client, subscriber)
+
+    assert google_play.purchases[TOKEN]["subscriptionState"] == "SUBSCRIPTION_STATE_CANCELED"
+
+
+def test_replaced_purchase_does_not_block_account_deletion(client, subscriber, google_play):
+    for state in ("ACTIVE", "EXPIRED"):
+        google_play.set_purchase("new-token", state=state, linkedPurchaseToken=TOKEN)
+        google_play.send_notification(client, "new-token")
+    google_play.failures["cancel"] = 400
+
+    assert delete_account(client, subscriber).status_code == 204
+
+
 def test_account_is_kept_if_renewal_cannot_be_canceled(client, subscriber, google_play):
     google_play.failures["cancel"] = 503
 
