@@ -11,7 +11,6 @@ from pydantic import (
     BeforeValidator,
     EmailStr,
     Field,
-    FilePath,
     HttpUrl,
     IPvAnyNetwork,
     SecretStr,
@@ -21,6 +20,12 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from stateside.blocklists.sources import DEFAULT_SOURCES, BlocklistSource
+from stateside.config_files import (
+    DerCertificateFile,
+    MmdbFile,
+    PrivateKeyFile,
+    ServiceAccountFile,
+)
 
 APPLICATION_ID = "com.stateside.vpn"
 
@@ -46,7 +51,7 @@ SecretKey = Annotated[SecretStr, Field(min_length=32)]
 
 
 class GooglePlaySettings(BaseModel):
-    service_account_file: FilePath
+    service_account_file: ServiceAccountFile
     push_service_account: EmailStr
     package_name: str = APPLICATION_ID
 
@@ -54,9 +59,11 @@ class GooglePlaySettings(BaseModel):
 class AppStoreSettings(BaseModel):
     issuer_id: str
     key_id: str
-    private_key_file: FilePath
+    private_key_file: PrivateKeyFile
     app_apple_id: int
-    root_certificate_files: Annotated[list[FilePath], NoDecode, CommaSeparated, Field(min_length=1)]
+    root_certificate_files: Annotated[
+        list[DerCertificateFile], NoDecode, CommaSeparated, Field(min_length=1)
+    ]
     bundle_id: str = APPLICATION_ID
 
 
@@ -102,7 +109,7 @@ class Settings(BaseSettings):
     app_store: AppStoreSettings | None = None
 
     blocklist_sources: Annotated[list[BlocklistSource], NoDecode, JsonEncoded] = DEFAULT_SOURCES
-    geoip_database_files: Annotated[list[FilePath], NoDecode, CommaSeparated] = []
+    geoip_database_files: Annotated[list[MmdbFile], NoDecode, CommaSeparated] = []
 
     @model_validator(mode="after")
     def _check_smtp_credentials(self) -> Self:
