@@ -20,6 +20,7 @@ from wtforms import (
 )
 
 from stateside.clients.object_storage import ObjectStorageError
+from stateside.event_loop import run_off_event_loop
 from stateside.languages import Language
 from stateside.posts.cover_images import InvalidCoverError, convert_cover
 from stateside.posts.covers import store_cover
@@ -89,9 +90,10 @@ class PostForm(PageForm):
             self.pending_cover.data = ""
             return
         try:
-            self.pending_cover.data = b64encode(convert_cover(upload)).decode()
+            cover = run_off_event_loop(convert_cover, upload)
         except InvalidCoverError as error:
             raise ValidationError(str(error)) from error
+        self.pending_cover.data = b64encode(cover).decode()
         self.cover_url.data = ""
 
     def validate_cover_url(self, field: Field) -> None:
