@@ -109,6 +109,15 @@ describe("token refresh", () => {
     expect(await session.isSignedIn()).toBe(true);
   });
 
+  it("stays signed in when the connection drops before the body of a refresh", async () => {
+    const { fakeApi, getAccount, session } = createClient();
+    fakeApi.setResponse("POST /auth/refresh", new Response("", { status: 200 }));
+
+    await expect(getAccount()).rejects.toThrow();
+
+    expect(await session.isSignedIn()).toBe(true);
+  });
+
   it("stays signed out when a refresh completes after a sign-out", async () => {
     const { fakeApi, freshTokens, getAccount, session } = createClient();
     fakeApi.setResponse("POST /auth/refresh", async () => {
@@ -132,6 +141,13 @@ describe("errors", () => {
     });
 
     await expect(getAccount()).rejects.toMatchObject({ code: "timeout" });
+  });
+
+  it.each(["", '{"id": "0b6f'])("rejects the truncated body %j with offline", async (body) => {
+    const { fakeApi, getAccount } = createClient();
+    fakeApi.setResponse("GET /account", new Response(body, { status: 200 }));
+
+    await expect(getAccount()).rejects.toMatchObject({ code: "offline" });
   });
 
   it("reports a proxy's error page as service_unavailable", async () => {
