@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { PushMessage } from "@/services/push.service";
 import { serveAlerts } from "@/test/contentFixtures";
+import { STATUSES } from "@/test/fakes/fakeTunnel";
 import { renderApp, renderScreen } from "@/test/render";
 import { createTestServices, type TestServices } from "@/test/services";
 
@@ -33,6 +34,34 @@ it("opens no connection while signed out", async () => {
   await renderApp(services);
 
   expect(services.push.isListening()).toBe(false);
+});
+
+describe("the connection", () => {
+  const CONNECTED = { ...STATUSES.connected, server_id: "server-1" };
+
+  it.each([
+    ["connects", STATUSES.disconnected, CONNECTED],
+    ["changes its server", CONNECTED, { server_id: "server-2" }],
+    ["disconnects", CONNECTED, STATUSES.disconnected],
+  ])("is reopened when the tunnel %s", async (_name, initialStatus, nextStatus) => {
+    const services = createTestServices();
+    services.tunnel.emitStatus(initialStatus);
+    await renderApp(services);
+    const openConnection = jest.spyOn(services.push, "onMessage");
+
+    await act(async () => services.tunnel.emitStatus(nextStatus));
+
+    expect(openConnection).toHaveBeenCalledTimes(1);
+  });
+
+  it("is closed while the tunnel blocks traffic", async () => {
+    const services = createTestServices();
+    await renderApp(services);
+
+    await act(async () => services.tunnel.emitStatus(STATUSES.blocked));
+
+    expect(services.push.isListening()).toBe(false);
+  });
 });
 
 it.each([

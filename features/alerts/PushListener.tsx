@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { useEndSession } from "@/features/auth/AuthProvider";
 import { useRegistration } from "@/features/devices/RegistrationProvider";
+import { useTunnel } from "@/features/tunnel/TunnelProvider";
 import { logError } from "@/lib/errors";
 import { queryKeys } from "@/services/api/queryKeys";
 import type { PushMessage } from "@/services/push.service";
@@ -40,6 +41,8 @@ function usePushMessages(): void {
   const queryClient = useQueryClient();
   const endSession = useEndSession();
   const enqueueDelivery = useAlertDelivery();
+  const tunnelState = useTunnel(({ status }) => status.state);
+  const serverId = useTunnel(({ status }) => status.server_id);
 
   const handleMessage = useEffectEvent((message: PushMessage) => {
     if (message.type === "signed_out") {
@@ -55,7 +58,12 @@ function usePushMessages(): void {
     if (message.type === "connected" || message.type === "alerts_changed") enqueueDelivery();
   });
 
-  useEffect(() => push.onMessage((message) => handleMessage(message)), [push]);
+  // A connection keeps its route, so it is reopened when the route changes. Otherwise it would stay
+  // outside a new tunnel on iOS, and go silent after a disconnect or a server change.
+  useEffect(() => {
+    if (tunnelState !== "connected" && tunnelState !== "disconnected") return undefined;
+    return push.onMessage((message) => handleMessage(message));
+  }, [push, serverId, tunnelState]);
 }
 
 /** While the app is locked, the screen opens under the lock's cover. */

@@ -14,7 +14,7 @@ import { type AccessSummary, getSubscriptionQuery } from "./useSubscription";
 export const ACTIVATION_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 1_000;
 
-export interface PurchaseContext extends Pick<Services, "api" | "billing"> {
+interface PurchaseContext extends Pick<Services, "api" | "billing"> {
   queryClient: QueryClient;
 }
 
