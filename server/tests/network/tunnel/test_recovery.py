@@ -106,19 +106,45 @@ def test_upload_arrives_intact(internet, phone, uplink_mtu):
     assert received.result() == payload
 
 
-def test_backlog_on_slow_uplink_does_not_fail_reconnect(phone, first_gateway):
-    shaper = f"qdisc add dev {phone.wifi.interface} root tbf rate 2mbit burst 64k limit 10m"
+def saturate_wifi(phone, rate, packet_count):
+    """Limit Wi-Fi to `rate`, and send more than the queues between the apps and Wi-Fi hold."""
+    shaper = f"qdisc add dev {phone.wifi.interface} root tbf rate {rate} burst 64k limit 10m"
     phone.namespace.run("tc", *shaper.split())
-    phone.connect(selected_server_id=first_gateway.ipv4)
     with phone.namespace.enter(), socket.socket(type=socket.SOCK_DGRAM) as connection:
-        for _ in range(50_000):
+        for _ in range(packet_count):
             connection.sendto(bytes(1200), (ORIGIN_IPV4, DISCARD_PORT))
+
+
+def test_backlog_on_slow_uplink_does_not_fail_reconnect(phone, first_gateway):
+    phone.connect(selected_server_id=first_gateway.ipv4)
+    saturate_wifi(phone, "2mbit", packet_count=50_000)
     phone.statuses.clear()
 
     phone.call_engine("reconnect")
     phone.wait_for_state("connected")
 
     assert phone.list_states() == ["reconnecting", "connected"]
+
+
+def test_backlog_on_stalled_uplink_does_not_prevent_roaming(phone, first_gateway):
+    phone.connect(selected_server_id=first_gateway.ipv4)
+    saturate_wifi(phone, "1kbit", packet_count=2000)
+    phone.statuses.clear()
+
+    # Wi-Fi stays up, because taking it down would empty its queue.
+    phone.namespace.run("ip", "route", "delete", "default", "dev", phone.wifi.interface)
+    phone.report_network(phone.cellular)
+    phone.wait_for_state("connected")
+
+    assert phone.list_states() == ["reconnecting", "connected"]
+    assert phone.fetch_observed_address() == first_gateway.ipv4
+
+
+def test_backlog_on_stalled_uplink_does_not_prevent_disconnect(phone):
+    phone.connect()
+    saturate_wifi(phone, "1kbit", packet_count=2000)
+
+    assert phone.call_engine("disconnect")["state"] == "disconnected"
 
 
 @pytest.fixture
