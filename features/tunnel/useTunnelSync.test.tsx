@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSettingsStore } from "@/features/settings/SettingsProvider";
 import { AppError } from "@/lib/errors";
 import { useWipeLocalData } from "@/services/state/WipeContext";
+import { STATUSES } from "@/test/fakes/fakeTunnel";
 import { renderHookWithProviders } from "@/test/render";
 import { createTunnelTestServices } from "@/test/tunnel";
 
@@ -67,6 +68,15 @@ it("tells the user when the engine cannot store a change", async () => {
   await act(() => settingsStore.saveState({ killSwitch: false }));
 
   expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+});
+
+it("registers the current key once a blocked tunnel closes", async () => {
+  const services = createTunnelTestServices({ status: STATUSES.blocked });
+  await renderSyncedApp(services);
+
+  await act(() => services.tunnel.disconnect());
+
+  await waitFor(() => expect(services.fakeApi.getRequests("POST /devices")).toHaveLength(1));
 });
 
 it.each(["sign_out", "deletion"])(
