@@ -1,7 +1,7 @@
 """Deletes what the kernel's connection table still holds about clients that have left.
 
 The table records each client's real address and each destination that it contacted, and keeps an
-unclosed TCP connection for five days.
+unclosed TCP connection for two hours.
 """
 
 import re

@@ -117,18 +117,20 @@ def test_killed_worker_sends_the_mail_that_was_queued_meanwhile(backend, create_
     assert backend.wait_for_mail(account.email)
 
 
+def find_smtp_client_pid(backend):
+    smtp_filter = f"dport = {backend.environment['SMTP_PORT']}"
+    sockets = backend.namespace.run("ss", "-Htnp", "state", "established", smtp_filter)
+    match = re.search(r"pid=(\d+)", sockets)
+    return int(match[1]) if match else None
+
+
 def test_task_of_a_killed_worker_process_runs_again(backend, create_device):
     account = create_device().account
-    smtp_filter = f"dport = {backend.environment['SMTP_PORT']}"
-    # With the SMTP server suspended, the task waits for its greeting.
-    backend.stand_ins.popen.send_signal(signal.SIGSTOP)
-    account.call("POST", "/auth/password-reset", {"email": account.email})
-    smtp_socket = wait_until(
-        lambda: backend.namespace.run("ss", "-Htnp", "state", "established", smtp_filter),
-        "the task has connected to the SMTP server",
-    )
 
-    os.kill(int(re.search(r"pid=(\d+)", smtp_socket)[1]), signal.SIGKILL)
-    backend.stand_ins.popen.send_signal(signal.SIGCONT)
+    # With the SMTP server suspended, the task waits for its greeting.
+    with backend.stand_ins.suspend():
+        account.call("POST", "/auth/password-reset", {"email": account.email})
+        pid = wait_until(lambda: find_smtp_client_pid(backend), "the task is sending the mail")
+        os.kill(pid, signal.SIGKILL)
 
     assert backend.wait_for_mail(account.email)

@@ -1,6 +1,7 @@
 """The no-log audit: after a whole user journey, no server holds a trace of it."""
 
 import secrets
+import socket
 import time
 from contextlib import closing
 from dataclasses import dataclass
@@ -11,9 +12,12 @@ import pytest
 from tests.network.isolated.audit import Audit, format_times
 from tests.network.isolated.journey import browse_domain, send_bad_requests, use_api
 from tests.network.support.device import Device
+from tests.network.support.internet import ORIGIN_IPV4, ORIGIN_IPV6, ORIGIN_PORT
 from tests.network.support.polling import wait_until
+from tests.network.support.wireguard import FALLBACK_PORT, WIREGUARD_PORT
 
 DOMAIN_LABEL = f"audit{secrets.token_hex(8)}"
+RFC_5382_IDLE_TIMEOUT_S = 124 * 60
 
 
 @dataclass
@@ -71,6 +75,14 @@ def test_journey_writes_no_log_line_that_the_journal_would_timestamp(journey):
     assert journey.logs_after == journey.logs_before
 
 
+@pytest.mark.parametrize("outcome", ["", "servfail-", "bogus-"])
+@pytest.mark.parametrize("subject", ["queries", "remotes"])
+def test_resolver_buffers_no_query_or_client(journey, gateway, outcome, subject):
+    report = gateway.namespace.run("rec_control", f"top-{outcome}{subject}")
+
+    assert report.startswith("Over last 0 entries")
+
+
 @pytest.fixture
 def expire_sessions(gateway):
     """Replaces the agent with one whose clock is past the end of every current session."""
@@ -81,15 +93,41 @@ def expire_sessions(gateway):
 
 
 def test_idle_peer_leaves_no_address_in_the_kernel(audit, expire_sessions, device, gateway):
+    device.fetch_observed_address(ORIGIN_IPV6)
     device.switch_to_cellular()
     device.close()
-    addresses = [*get_public_addresses(device), f"src={device.assigned_ip} "]
+    tunnel_addresses = [f"src={device.assigned_ip} ", f"src={device.assigned_ipv6} "]
+    addresses = [*get_public_addresses(device), *tunnel_addresses]
+    assert all(audit.find_kernel_values(address) for address in addresses)
     assert audit.find_kernel_values(*addresses).keys() == {"wg show", "conntrack"}
 
     expire_sessions()
 
     wait_until(lambda: not audit.find_kernel_values(*addresses), "the addresses are erased")
     assert gateway.has_peer(device.public_key)
+
+
+@pytest.mark.parametrize("port", [WIREGUARD_PORT, FALLBACK_PORT])
+def test_ipv6_client_leaves_no_address_in_the_kernel(audit, expire_sessions, client, gateway, port):
+    with client.namespace.enter(), socket.socket(socket.AF_INET6, socket.SOCK_DGRAM) as udp_socket:
+        udp_socket.sendto(b"handshake", (gateway.ipv6, port))
+    wait_until(lambda: audit.find_kernel_values(client.wifi.ipv6), "the datagram has arrived")
+
+    expire_sessions()
+
+    assert wait_until(lambda: not audit.find_kernel_values(client.wifi.ipv6), "it is erased")
+
+
+def test_unclosed_connection_of_a_connected_peer_expires_within_hours(device, gateway):
+    with device.namespace.enter(), socket.create_connection((ORIGIN_IPV4, ORIGIN_PORT)) as stream:
+        selector = f"-p tcp --state ESTABLISHED --sport {stream.getsockname()[1]}".split()
+        entry = wait_until(
+            lambda: gateway.namespace.run("conntrack", "--dump", *selector),
+            "the gateway has seen the whole handshake",
+        )
+
+    _, _, timeout_s, *_ = entry.split()
+    assert int(timeout_s) <= RFC_5382_IDLE_TIMEOUT_S
 
 
 def test_nothing_of_a_deleted_user_remains(audit, backend, device, client):

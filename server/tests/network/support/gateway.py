@@ -48,8 +48,9 @@ class Gateway:
         self.namespace.run("cp", "-R", DEPLOY_DIRECTORY / "etc", "/")
         self.namespace.run("mkdir", "-p", STATE_DIRECTORY, "/run/pdns-recursor")
         internet.nameserver.install_root_data(self.namespace)
-        self.namespace.run("sysctl", "--load=/etc/sysctl.d/90-stateside-network.conf")
+        # The rules load nf_conntrack, which the sysctl file needs.
         self.namespace.run("nft", "-f", "/etc/nftables.conf")
+        self.namespace.run("sysctl", "--load=/etc/sysctl.d/90-stateside-network.conf")
         self.start_wireguard()
         self.start_resolver()
 

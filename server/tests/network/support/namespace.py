@@ -54,6 +54,14 @@ class Process:
         self._signal_group(signal.SIGKILL)
         self.popen.wait()
 
+    @contextmanager
+    def suspend(self) -> Iterator[None]:
+        self._signal_group(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self._signal_group(signal.SIGCONT)
+
     def _signal_group(self, signal_number: signal.Signals) -> None:
         """Signal the process and its children, which form a process group of their own."""
         if self.is_running:
