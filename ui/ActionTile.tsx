@@ -19,7 +19,7 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, title, subtitle, onPress }: ActionTileProps): ReactNode {
   return (
-    <Card aria-label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.tile}>
+    <Card aria-label={title} aria-valuetext={subtitle} onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
@@ -32,6 +32,6 @@ export function ActionTile({ icon, title, subtitle, onPress }: ActionTileProps):
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, paddingEnd: spacing.sm },
   texts: { gap: spacing.xxs },
 });

@@ -1,4 +1,4 @@
-/** An inline message with an optional action. Warnings and errors are announced. */
+/** An inline message with an optional action. Successes, warnings and errors are announced. */
 
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +23,8 @@ interface BannerProps {
 export function Banner({ tone = "brand", title, message, icon, action }: BannerProps): ReactNode {
   const { tones } = useTheme();
   const isAlert = tone === "warning" || tone === "danger";
-  useAnnouncement(isAlert ? (title ?? message) : undefined);
+  const announcement = title === undefined ? message : `${title}. ${message}`;
+  useAnnouncement(isAlert || tone === "success" ? announcement : undefined);
 
   return (
     <Card tone={tone} style={styles.banner}>
@@ -40,7 +41,14 @@ export function Banner({ tone = "brand", title, message, icon, action }: BannerP
           </Text>
         </View>
       </View>
-      {action !== undefined && <Button size="sm" tone={tone} {...action} />}
+      {action !== undefined && (
+        <Button
+          size="sm"
+          tone={tone}
+          variant={tone === "brand" ? "primary" : "outline"}
+          {...action}
+        />
+      )}
     </Card>
   );
 }

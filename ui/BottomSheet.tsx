@@ -27,10 +27,18 @@ interface BottomSheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function BottomSheet({ visible, title, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  visible,
+  title,
+  onClose,
+  footer,
+  children,
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation("ui");
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -49,7 +57,13 @@ export function BottomSheet({ visible, title, onClose, children }: BottomSheetPr
   return (
     <Modal visible={visible} position="bottom" onClose={onClose}>
       <Animated.View entering={SlideInDown.duration(motion.durationMs)} style={styles.shrink}>
-        <Animated.View style={[styles.sheet, { backgroundColor: colors.surface }, dragStyle]}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
+            dragStyle,
+          ]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.border }]} />
@@ -64,10 +78,11 @@ export function BottomSheet({ visible, title, onClose, children }: BottomSheetPr
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </Animated.View>
     </Modal>
@@ -91,5 +106,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

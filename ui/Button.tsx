@@ -1,4 +1,4 @@
-/** A labelled button: solid (primary), tinted (secondary) or text only. */
+/** A labelled button: solid (primary), tinted (secondary), outlined or text only. */
 
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
@@ -15,13 +15,14 @@ export interface ButtonAction {
 }
 
 interface ButtonProps extends ButtonAction {
-  variant?: "primary" | "secondary" | "text";
+  variant?: "primary" | "secondary" | "outline" | "text";
   tone?: Tone;
   size?: "md" | "sm";
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   disabled?: boolean;
+  accessibilityHint?: string;
 }
 
 export function Button({
@@ -33,12 +34,15 @@ export function Button({
   icon,
   loading = false,
   disabled = false,
+  accessibilityHint,
 }: ButtonProps): ReactNode {
-  const { accent, background, border, onAccent, text } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { accent, background, border, onAccent, text } = tones[tone];
   const contentColor = variant === "primary" ? onAccent : text;
   const fills = {
     primary: { backgroundColor: accent, borderColor: accent },
     secondary: { backgroundColor: background, borderColor: border },
+    outline: { backgroundColor: colors.surface, borderColor: border },
     text: styles.transparent,
   };
 
@@ -46,6 +50,7 @@ export function Button({
     <SpringPressable
       aria-label={label}
       aria-busy={loading}
+      accessibilityHint={accessibilityHint}
       disabled={disabled || loading}
       onPress={onPress}
       style={[styles.button, styles[size], fills[variant]]}

@@ -23,7 +23,7 @@ export function ExpandableItem({
       <SpringPressable
         aria-label={content.title}
         aria-expanded={isExpanded}
-        accessibilityHint={content.subtitle}
+        aria-valuetext={content.subtitle}
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <ListItemContent {...content}>

@@ -40,7 +40,7 @@ export function Input({
   const { fontFamily, fontSize } = typography.article;
 
   return (
-    <View style={[styles.outline, outline]}>
+    <View style={[styles.outline, outline, Boolean(trailing) && styles.besideButton]}>
       {leading}
       <TextInput
         keyboardAppearance={scheme}
@@ -73,10 +73,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
     paddingStart: spacing.md,
-    paddingEnd: spacing.xs,
+    paddingEnd: spacing.md,
     borderRadius: radius.md,
     borderWidth: sizes.border,
   },
+  besideButton: { paddingEnd: spacing.xs },
   input: { flex: 1, minWidth: 0, minHeight: sizes.control, paddingVertical: spacing.sm },
   // Unlike Text, TextInput does not swap "left" and "right" in an RTL layout.
   leftToRight: { textAlign: "left", writingDirection: "ltr" },

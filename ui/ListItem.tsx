@@ -3,14 +3,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon } from "./Icon";
+import { Icon, type IconName } from "./Icon";
 import { ListItemContent, type ListItemBaseProps } from "./ListItemContent";
 import { SpringPressable } from "./SpringPressable";
 
 interface ListItemProps extends ListItemBaseProps {
   value?: string;
   /** Replaces the chevron. */
-  trailing?: ReactNode;
+  trailingIcon?: IconName;
   onPress?: () => void;
   disabled?: boolean;
   /** Marks a row that leaves the app. */
@@ -19,7 +19,7 @@ interface ListItemProps extends ListItemBaseProps {
 }
 
 export function ListItem({
-  trailing,
+  trailingIcon = "chevron-right",
   onPress,
   disabled,
   external = false,
@@ -29,8 +29,8 @@ export function ListItem({
   if (onPress === undefined) {
     return (
       // Grouping a row would make a control in `trailing` unreachable for a screen reader.
-      <View accessible={trailing === undefined || label !== undefined} aria-label={label}>
-        <ListItemContent {...content}>{trailing}</ListItemContent>
+      <View accessible={content.trailing === undefined || label !== undefined} aria-label={label}>
+        <ListItemContent {...content} />
       </View>
     );
   }
@@ -39,15 +39,12 @@ export function ListItem({
     <SpringPressable
       role={external ? "link" : "button"}
       aria-label={label ?? content.title}
-      aria-valuetext={content.value}
-      accessibilityHint={content.subtitle}
+      aria-valuetext={[content.value, content.subtitle].filter(Boolean).join(", ")}
       disabled={disabled}
       onPress={onPress}
     >
       <ListItemContent {...content} destructive={content.tone === "danger"}>
-        {trailing ?? (
-          <Icon name={external ? "open-in-new" : "chevron-right"} size={external ? "sm" : "md"} />
-        )}
+        <Icon name={external ? "open-in-new" : trailingIcon} size={external ? "sm" : "md"} />
       </ListItemContent>
     </SpringPressable>
   );

@@ -10,6 +10,9 @@ import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
+/** An email address has no space to wrap at, so a long one is shortened in the middle. */
+const ADDRESS_TEXT_PROPS = { numberOfLines: 1, ellipsizeMode: "middle" } as const;
+
 export interface ListItemBaseProps {
   title: string;
   subtitle?: string;
@@ -17,6 +20,8 @@ export interface ListItemBaseProps {
   tone?: Tone;
   /** Replaces the icon, for example with an app's own. */
   leading?: ReactNode;
+  /** A badge, bar or button beside the text, or below it when text is large. */
+  trailing?: ReactNode;
   /** Names the text that stays left-to-right. */
   ltr?: "title" | "subtitle" | "value";
 }
@@ -24,7 +29,7 @@ export interface ListItemBaseProps {
 interface ListItemContentProps extends ListItemBaseProps {
   value?: string;
   destructive?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ListItemContent({
@@ -33,6 +38,7 @@ export function ListItemContent({
   icon,
   tone,
   leading,
+  trailing,
   ltr,
   value,
   destructive = false,
@@ -40,6 +46,9 @@ export function ListItemContent({
 }: ListItemContentProps): ReactNode {
   // Large text needs the full width, so the decorative icon is dropped.
   const isLargeText = useIsLargeText();
+  const trailingView = Boolean(trailing) && (
+    <View style={isLargeText ? styles.belowText : styles.besideText}>{trailing}</View>
+  );
   return (
     <View style={styles.row}>
       {leading}
@@ -55,17 +64,24 @@ export function ListItemContent({
             {title}
           </Text>
           {value !== undefined && (
-            <Text color="secondary" tabular ltr={ltr === "value"} style={styles.shrink}>
+            <Text color="secondary" ltr={ltr === "value"} style={styles.shrink}>
               {value}
             </Text>
           )}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" color="secondary" ltr={ltr === "subtitle"}>
+          <Text
+            variant="caption"
+            color="secondary"
+            ltr={ltr === "subtitle"}
+            {...(ltr === "subtitle" && !isLargeText && ADDRESS_TEXT_PROPS)}
+          >
             {subtitle}
           </Text>
         )}
+        {isLargeText && trailingView}
       </View>
+      {!isLargeText && trailingView}
       {children}
     </View>
   );
@@ -88,5 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.md,
   },
+  besideText: { maxWidth: "50%" },
+  belowText: { alignItems: "flex-start", paddingTop: spacing.xs },
   shrink: { flexShrink: 1 },
 });

@@ -11,31 +11,32 @@ import { SpringPressable } from "./SpringPressable";
 interface RadioItemProps extends ListItemBaseProps {
   selected: boolean;
   onPress: () => void;
-  trailing?: ReactNode;
   disabled?: boolean;
-  "aria-label"?: string;
+  /** Replaces `subtitle` for a screen reader. */
+  "aria-valuetext"?: string;
+  accessibilityLanguage?: string;
 }
 
 export function RadioItem({
   selected,
   onPress,
-  trailing,
   disabled,
-  "aria-label": label,
+  "aria-valuetext": valueText,
+  accessibilityLanguage,
   ...content
 }: RadioItemProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <SpringPressable
       role="radio"
-      aria-label={label ?? content.title}
+      aria-label={content.title}
       aria-checked={selected}
-      accessibilityHint={content.subtitle}
+      aria-valuetext={valueText ?? content.subtitle}
+      accessibilityLanguage={accessibilityLanguage}
       disabled={disabled}
       onPress={onPress}
     >
       <ListItemContent {...content}>
-        {trailing}
         <Icon
           name={selected ? "check-circle" : "circle-outline"}
           color={selected ? tones.brand.accent : colors.controlBorder}

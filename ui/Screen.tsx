@@ -11,7 +11,7 @@ import { IconButton } from "./IconButton";
 import { ScreenLayout, type ScreenContentProps } from "./ScreenLayout";
 import { Text } from "./Text";
 
-/** Headers do not scroll, so their already large text scales less than the content. */
+/** A pushed screen's title shares its row with buttons, so it scales less than other titles. */
 const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenProps extends ScreenContentProps {
@@ -22,12 +22,7 @@ interface ScreenProps extends ScreenContentProps {
 export function TabScreen({ title, headerAction, ...contentProps }: ScreenProps): ReactNode {
   const header = (
     <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </Text>
       {headerAction}

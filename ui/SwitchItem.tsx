@@ -7,18 +7,22 @@ import Animated, { useAnimatedStyle, withSpring, withTiming } from "react-native
 import { motion, radius, useTheme } from "@/theme";
 
 import { getDirectionSign } from "./direction";
+import { useIsCompactWidth } from "./fontScale";
 import { ListItemContent, type ListItemBaseProps } from "./ListItemContent";
 import { SpringPressable } from "./SpringPressable";
 
 const TRACK_WIDTH = 48;
-const TRACK_PADDING = 3;
+const TRACK_BORDER_WIDTH = 2;
+const TRACK_PADDING = 1;
 const THUMB_SIZE = 22;
-const OFF_THUMB_SCALE = 0.75;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const OFF_THUMB_SCALE = 0.7;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING);
 
 function SwitchIndicator({ value }: { value: boolean }): ReactNode {
   const { colors, tones } = useTheme();
-  const trackColor = value ? tones.brand.accent : colors.controlBorder;
+  const trackColor = value ? tones.brand.accent : colors.surfaceMuted;
+  const borderColor = value ? tones.brand.accent : colors.controlBorder;
+  const thumbColor = value ? tones.brand.onAccent : colors.controlBorder;
   const thumbOffset = value ? THUMB_TRAVEL * getDirectionSign() : 0;
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(trackColor, { duration: motion.durationMs }),
@@ -31,8 +35,8 @@ function SwitchIndicator({ value }: { value: boolean }): ReactNode {
   }));
 
   return (
-    <Animated.View style={[styles.track, trackStyle]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, thumbStyle]} />
+    <Animated.View style={[styles.track, { borderColor }, trackStyle]}>
+      <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
     </Animated.View>
   );
 }
@@ -47,8 +51,10 @@ export function SwitchItem({
   value,
   onValueChange,
   disabled,
+  icon,
   ...content
 }: SwitchItemProps): ReactNode {
+  const isCompactWidth = useIsCompactWidth();
   return (
     <SpringPressable
       role="switch"
@@ -60,7 +66,7 @@ export function SwitchItem({
         onValueChange(!value);
       }}
     >
-      <ListItemContent {...content}>
+      <ListItemContent {...content} icon={isCompactWidth ? undefined : icon}>
         <SwitchIndicator value={value} />
       </ListItemContent>
     </SpringPressable>
@@ -68,6 +74,11 @@ export function SwitchItem({
 }
 
 const styles = StyleSheet.create({
-  track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: radius.pill },
+  track: {
+    width: TRACK_WIDTH,
+    padding: TRACK_PADDING,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderRadius: radius.pill,
+  },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.pill },
 });

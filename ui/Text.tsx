@@ -20,6 +20,9 @@ interface TextProps extends NativeTextProps {
   ltr?: boolean;
 }
 
+/** Titles scale less, as the system's own do, so that a long word still fits on a line. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { largeTitle: 1.3, title: 1.6 };
+
 function getTextColor({ colors, tones }: Theme, color: TextColor): string {
   if (color === "primary") return colors.text;
   if (color === "secondary") return colors.textSecondary;
@@ -39,7 +42,8 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         theme.typography[variant],
         { color: getTextColor(theme, color) },

@@ -6,6 +6,7 @@ export { Banner } from "./Banner";
 export { BottomSheet } from "./BottomSheet";
 export { BrandMark } from "./BrandMark";
 export { Button } from "./Button";
+export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";
 export { ChipGroup } from "./ChipGroup";
 export { ConfirmDialog } from "./ConfirmDialog";

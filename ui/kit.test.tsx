@@ -1,11 +1,19 @@
 /** The kit's behavior, without the app's services. */
 
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import type { PropsWithChildren, ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
-import { AccessibilityInfo, Dimensions, I18nManager } from "react-native";
+import {
+  AccessibilityInfo,
+  Dimensions,
+  I18nManager,
+  Platform,
+  ScrollView,
+  StyleSheet,
+} from "react-native";
 
 import { createI18n } from "@/lib/i18n/createI18n";
+import { clearAnnouncements, getAnnouncements } from "@/test/announcements";
 import { ThemeProvider } from "@/theme";
 
 import {
@@ -17,7 +25,9 @@ import {
   ContentHiddenContext,
   FigureRow,
   Icon,
+  ListItem,
   ProgressBar,
+  ProgressRing,
   SearchField,
   SwitchItem,
   Text,
@@ -48,7 +58,13 @@ async function renderKit(element: ReactElement) {
   await act(async () => {});
 }
 
-beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
+function getTransforms() {
+  return screen.root
+    .findAllByType("View")
+    .flatMap((view) => StyleSheet.flatten(view.props.style)?.transform ?? []);
+}
+
+beforeEach(clearAnnouncements);
 
 describe("Button", () => {
   it("ignores presses while it is loading", async () => {
@@ -69,6 +85,16 @@ describe("SwitchItem", () => {
     fireEvent.press(screen.getByRole("switch", { name: "Kill switch", checked: true }));
 
     expect(onValueChange).toHaveBeenCalledWith(false);
+  });
+});
+
+describe("ListItem", () => {
+  it("exposes its subtitle as a value, which is spoken even when hints are off", async () => {
+    await renderKit(<ListItem title="Email" subtitle="user@example.com" onPress={jest.fn()} />);
+
+    expect(screen.getByRole("button", { name: "Email" })).toHaveAccessibilityValue({
+      text: "user@example.com",
+    });
   });
 });
 
@@ -94,7 +120,7 @@ describe("TextField", () => {
   it("announces its error", async () => {
     await renderKit(<TextField label="Email" error="Enter your email." />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter your email.");
+    expect(getAnnouncements()).toEqual(["Enter your email."]);
   });
 });
 
@@ -133,6 +159,17 @@ describe("sheets and dialogs", () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it("keeps a sheet's footer outside its scrolling content", async () => {
+    await renderKit(
+      <BottomSheet visible title="Rename" footer={<Text>Save</Text>} onClose={jest.fn()}>
+        <Text>Name</Text>
+      </BottomSheet>,
+    );
+
+    expect(screen.getByText("Save")).toBeOnTheScreen();
+    expect(within(screen.UNSAFE_getByType(ScrollView)).queryByText("Save")).toBeNull();
+  });
+
   it("keeps a dialog open while its action runs", async () => {
     const onCancel = jest.fn();
     await renderKit(
@@ -154,6 +191,23 @@ describe("sheets and dialogs", () => {
 });
 
 describe("Banner", () => {
+  it.each(["success", "warning", "danger"])("announces a %s banner in full", async (tone) => {
+    await renderKit(<Banner tone={tone} title="Link sent" message="Check your email." />);
+
+    expect(getAnnouncements()).toEqual(["Link sent. Check your email."]);
+  });
+
+  it("queues its announcement on iOS, where it would interrupt the previous one", async () => {
+    const platform = jest.replaceProperty(Platform, "OS", "ios");
+
+    await renderKit(<Banner tone="danger" message="Blocked" />);
+    platform.restore();
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith("Blocked", {
+      queue: true,
+    });
+  });
+
   it("is not announced while the app's content is hidden", async () => {
     await renderKit(
       <ContentHiddenContext value>
@@ -161,7 +215,7 @@ describe("Banner", () => {
       </ContentHiddenContext>,
     );
 
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+    expect(getAnnouncements()).toEqual([]);
   });
 });
 
@@ -204,6 +258,21 @@ describe("at 200% text size", () => {
   beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 390, fontScale: 2 } }));
   afterAll(() => Dimensions.set({ window: defaultWindow }));
 
+  it("moves a row's trailing content into the text column", async () => {
+    await renderKit(<ListItem title="Yearly" subtitle="Renews" trailing={<Text>Active</Text>} />);
+
+    const [row] = screen.toJSON().children;
+
+    expect(row.children).toHaveLength(1);
+    expect(screen.getByText("Active")).toBeOnTheScreen();
+  });
+
+  it("wraps an email address instead of shortening it", async () => {
+    await renderKit(<ListItem title="Email" subtitle="user@example.com" ltr="subtitle" />);
+
+    expect(screen.getByText("user@example.com")).not.toHaveProp("numberOfLines");
+  });
+
   it("stacks a row of figures", async () => {
     await renderKit(<FigureRow figures={OPTIONS} />);
 
@@ -228,6 +297,20 @@ describe("in a right-to-left layout", () => {
     await renderKit(<Icon name="copyright" />);
 
     expect(screen.root).not.toHaveStyle({ transform: [{ scaleX: -1 }] });
+  });
+
+  it("mirrors a progress ring", async () => {
+    await renderKit(<ProgressRing progress={0.3} />);
+
+    expect(getTransforms()).toContainEqual({ scaleX: -1 });
+  });
+
+  it("moves the thumb of an enabled switch to the left", async () => {
+    await renderKit(<SwitchItem title="Kill switch" value onValueChange={jest.fn()} />);
+
+    expect(getTransforms().find((transform) => "translateX" in transform).translateX).toBeLessThan(
+      0,
+    );
   });
 
   it("isolates an address as left-to-right text", async () => {

@@ -1,7 +1,7 @@
 /** Speaks changes that a screen reader would otherwise miss. */
 
 import { use, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { ContentHiddenContext } from "./ContentHiddenContext";
 
@@ -9,7 +9,11 @@ import { ContentHiddenContext } from "./ContentHiddenContext";
 export function useAnnouncement(message: string | undefined): void {
   const isContentHidden = use(ContentHiddenContext);
   useEffect(() => {
-    if (message !== undefined && !isContentHidden) {
+    if (message === undefined || isContentHidden) return;
+    if (Platform.OS === "ios") {
+      // Without `queue`, VoiceOver drops an announcement as soon as the next one arrives.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message, isContentHidden]);

@@ -24,7 +24,7 @@ export function AccountScreen({ navigation }: RootStackScreenProps<"Account">): 
             onPress={() => navigation.navigate("Subscription")}
           />
           <ListItem
-            icon="cellphone"
+            icon="cellphone-link"
             title={t("devices:title")}
             onPress={() => navigation.navigate("Devices")}
           />

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, pressButton } from "@/test/actions";
-import { buildDevice } from "@/test/fixtures";
+import { buildDevice, NO_SUBSCRIPTION } from "@/test/fixtures";
 import { renderScreen } from "@/test/render";
 import { createTestServices } from "@/test/services";
 
@@ -33,6 +33,27 @@ it("shows an empty state without devices", async () => {
   await renderScreen("Devices", services);
 
   expect(await screen.findByText("No devices yet")).toBeOnTheScreen();
+});
+
+it("offers a plan when an account without one has no devices", async () => {
+  setDevices([]);
+  services.fakeApi.setResponse("GET /subscription", NO_SUBSCRIPTION);
+  await renderScreen("Devices", services);
+
+  await pressButton("Choose a plan");
+
+  expect(await screen.findByText("Protect everything you do online")).toBeOnTheScreen();
+});
+
+it("does not show an outdated empty state while the list reloads", async () => {
+  setDevices([]);
+  await renderScreen("Devices", services);
+  await pressButton("Back");
+  services.fakeApi.setResponse("GET /devices", () => new Promise(() => {}));
+
+  await pressButton("Devices");
+
+  expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
 });
 
 it("loads the list on retry after a network error", async () => {

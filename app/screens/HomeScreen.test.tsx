@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import { openTab, pressButton } from "@/test/actions";
+import { getAnnouncements } from "@/test/announcements";
 import { FAKE_SESSION, STATUSES } from "@/test/fakes/fakeTunnel";
 import { buildSubscription, TEST_SERVERS } from "@/test/fixtures";
 import { renderScreen } from "@/test/render";
@@ -59,7 +59,16 @@ describe("state", () => {
 
     await emitStatus(services, STATUSES.reconnecting);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Reconnecting");
+    expect(getAnnouncements().at(-1)).toBe("Reconnecting");
+  });
+
+  it("announces a change while another screen covers Home", async () => {
+    const services = createTunnelTestServices({ status: STATUSES.connected });
+    await renderScreen("Settings", services);
+
+    await emitStatus(services, STATUSES.reconnecting);
+
+    expect(getAnnouncements().at(-1)).toBe("Reconnecting");
   });
 
   it("connects again when Retry is pressed while Blocked", async () => {

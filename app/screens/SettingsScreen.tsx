@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigate("Account")}
         />
         <ListItem
-          icon="star-outline"
+          icon="shield-star-outline"
           title={t("link.subscription")}
           onPress={() => navigate("Subscription")}
         />

@@ -35,6 +35,14 @@ function findHome() {
 }
 
 describe("the offer", () => {
+  it("gives a screen reader the yearly price and saving", async () => {
+    await renderScreen("SubscriptionGate", services);
+
+    expect(await screen.findByRole("radio", { name: "Yearly" })).toHaveAccessibilityValue({
+      text: /per year, Save \d+%$/,
+    });
+  });
+
   it("shows the store's prices, the yearly saving and the renewal terms", async () => {
     await renderScreen("SubscriptionGate", services);
 

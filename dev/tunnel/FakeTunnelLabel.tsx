@@ -14,7 +14,9 @@ export function FakeTunnelLabel({ tunnel }: { tunnel: FakeTunnel }): ReactNode {
   return (
     <View style={styles.overlay}>
       <Pressable role="button" hitSlop={12} onPress={() => setIsOpen(!isOpen)} style={styles.panel}>
-        <Text style={styles.label}>Fake tunnel: no traffic is protected</Text>
+        <Text allowFontScaling={false} style={styles.label}>
+          Fake tunnel: no traffic is protected
+        </Text>
       </Pressable>
       {isOpen && (
         <ScrollView style={[styles.panel, styles.picker]}>

@@ -37,6 +37,12 @@ it.each(["مرحبا", "## مرحبا"])("aligns %j with the post's direction", 
   expect(screen.getByText("مرحبا")).toHaveStyle({ textAlign: "left" });
 });
 
+it("numbers a list from its first number", async () => {
+  await renderMarkdown("3. Connect\n4. Browse");
+
+  expect(screen.root).toHaveTextContent("3.Connect4.Browse");
+});
+
 it("joins the lines of a paragraph with a space", async () => {
   await renderMarkdown("first\nsecond");
 

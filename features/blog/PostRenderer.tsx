@@ -61,6 +61,24 @@ export class PostRenderer extends Renderer {
     );
   }
 
+  /** The library's marker has a fixed width, which large text overflows. */
+  override list(
+    ...[isOrdered, items, , , startNumber = 1]: Parameters<Renderer["list"]>
+  ): ReactNode {
+    return (
+      <View key={this.getKey()}>
+        {items.map((item, index) => (
+          <View key={index} style={{ flexDirection: "row", gap: spacing.sm }}>
+            <ThemedText variant="article" color="secondary" tabular>
+              {isOrdered ? `${startNumber + index}.` : "•"}
+            </ThemedText>
+            {item}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   override listItem(children: ReactNode[]): ReactNode {
     return super.listItem(children, { flexShrink: 1, paddingBottom: spacing.sm });
   }

@@ -13,7 +13,7 @@ import { useLimitPromptState } from "./RegistrationProvider";
 import { type Device, useDevices, useRemoveDevice } from "./useDevices";
 import { useRegisterDevice } from "./useRegisterDevice";
 
-function DeviceReplacementForm(): ReactNode {
+function DeviceReplacementSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation("devices");
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
@@ -29,13 +29,18 @@ function DeviceReplacementForm(): ReactNode {
     onSuccess: () => showToast(t("limit.done")),
   });
 
-  if (devicesQuery.isPending) return <SkeletonRows rowCount={5} />;
   if (!devicesQuery.data) {
     return (
-      <ErrorState
-        offline={isNetworkError(devicesQuery.error)}
-        onRetry={() => void devicesQuery.refetch()}
-      />
+      <BottomSheet visible title={t("limit.title")} onClose={onClose}>
+        {devicesQuery.isPending ? (
+          <SkeletonRows rowCount={5} />
+        ) : (
+          <ErrorState
+            offline={isNetworkError(devicesQuery.error)}
+            onRetry={() => void devicesQuery.refetch()}
+          />
+        )}
+      </BottomSheet>
     );
   }
 
@@ -43,8 +48,20 @@ function DeviceReplacementForm(): ReactNode {
   // A device may have been removed since the refusal, here or in the portal.
   const isAtLimit = devices.length >= maxCount;
   const selectedDevice = devices.find((device) => device.id === selectedId);
-  return (
+  const footer = (
     <>
+      {replacement.error && <Banner tone="danger" message={getErrorMessage(replacement.error)} />}
+      <Button
+        label={isAtLimit || selectedDevice ? t("limit.confirm") : t("limit.add")}
+        disabled={isAtLimit && !selectedDevice}
+        loading={replacement.isPending}
+        onPress={() => replacement.mutate(selectedDevice)}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet visible title={t("limit.title")} onClose={onClose} footer={footer}>
       <Text color="secondary">{t("limit.message", { count: maxCount })}</Text>
       <List role="radiogroup" aria-label={t("title")}>
         {devices.map((device) => (
@@ -56,23 +73,11 @@ function DeviceReplacementForm(): ReactNode {
           />
         ))}
       </List>
-      {replacement.error && <Banner tone="danger" message={getErrorMessage(replacement.error)} />}
-      <Button
-        label={isAtLimit || selectedDevice ? t("limit.confirm") : t("limit.add")}
-        disabled={isAtLimit && !selectedDevice}
-        loading={replacement.isPending}
-        onPress={() => replacement.mutate(selectedDevice)}
-      />
-    </>
+    </BottomSheet>
   );
 }
 
 export function DeviceLimitPrompt(): ReactNode {
-  const { t } = useTranslation("devices");
   const [isOpen, setIsOpen] = useLimitPromptState();
-  return (
-    <BottomSheet visible={isOpen} title={t("limit.title")} onClose={() => setIsOpen(false)}>
-      <DeviceReplacementForm />
-    </BottomSheet>
-  );
+  return isOpen && <DeviceReplacementSheet onClose={() => setIsOpen(false)} />;
 }

@@ -3,7 +3,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ConfirmDialog } from "@/ui";
+import { Button, ConfirmDialog, IconButton, useIsLargeText } from "@/ui";
 
 import { useHistory } from "./HistoryProvider";
 
@@ -11,7 +11,10 @@ export function ClearHistoryButton(): ReactNode {
   const { t } = useTranslation("history");
   const { sessions, clearSessions } = useHistory();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   if (sessions.length === 0) return null;
+
+  const action = { label: t("clearAll"), onPress: () => setIsDialogOpen(true) };
 
   function handleConfirm(): void {
     setIsDialogOpen(false);
@@ -20,13 +23,11 @@ export function ClearHistoryButton(): ReactNode {
 
   return (
     <>
-      <Button
-        size="sm"
-        variant="text"
-        tone="danger"
-        label={t("clearAll")}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      {isLargeText ? (
+        <IconButton icon="trash-can-outline" {...action} />
+      ) : (
+        <Button size="sm" variant="text" tone="danger" {...action} />
+      )}
       <ConfirmDialog
         visible={isDialogOpen}
         destructive

@@ -10,14 +10,14 @@ import { useConnectFlow } from "@/features/tunnel/ConnectFlowProvider";
 import { useConnectionStatus } from "@/features/tunnel/TunnelProvider";
 import { useStateAppearance } from "@/features/tunnel/useStateAppearance";
 import { radius, spacing, useTheme } from "@/theme";
-import { Button, Card, Grid, Text, useAnnouncement } from "@/ui";
+import { Button, ButtonRow, Card, Text, useAnnouncement } from "@/ui";
 
 import { CardGradient } from "./CardGradient";
 import { ConnectButton } from "./ConnectButton";
 import { ProtectionChips } from "./ProtectionChips";
 import { StateDetail } from "./StateDetail";
 
-/** In a shorter window, the map would push the banner that names a problem off the screen. */
+/** Below this window height / fontScale, the map pushes the cause banner off the screen. */
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function ConnectionCard(): ReactNode {
@@ -27,7 +27,8 @@ export function ConnectionCard(): ReactNode {
   const { label, tone } = useStateAppearance();
   const { connect, disconnect } = useConnectFlow();
   const server = useServer(server_id);
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const hasProblem = failure !== null || network === "captive_portal";
   useAnnouncement(label);
 
@@ -50,7 +51,7 @@ export function ConnectionCard(): ReactNode {
         <StateDetail />
       </View>
       {state === "blocked" ? (
-        <Grid>
+        <ButtonRow>
           <Button size="sm" tone="danger" label={t("action.retry")} onPress={connect} />
           <Button
             size="sm"
@@ -59,7 +60,7 @@ export function ConnectionCard(): ReactNode {
             label={t("action.disconnect")}
             onPress={disconnect}
           />
-        </Grid>
+        </ButtonRow>
       ) : (
         <ProtectionChips />
       )}

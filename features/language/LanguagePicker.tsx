@@ -44,6 +44,7 @@ export function LanguagePicker(): ReactNode {
           <RadioItem
             key={language}
             title={LANGUAGE_NAMES[language]}
+            accessibilityLanguage={language}
             selected={selectedLanguage === language}
             onPress={() => requestLanguage(language)}
           />

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useConnectionStatus, useSystemStatus } from "@/features/tunnel/TunnelProvider";
 import { useStateAppearance } from "@/features/tunnel/useStateAppearance";
 import { useIsScreenVisible } from "@/features/tunnel/visibility";
-import { Banner, Icon, List, ListItem, Section } from "@/ui";
+import { Banner, List, ListItem, Section } from "@/ui";
 
 import { useNetworkInfo } from "./useNetworkInfo";
 
@@ -24,7 +24,7 @@ function PublicAddressRow({ address }: { address: string }): ReactNode {
       value={isRevealed ? address : MASKED_ADDRESS}
       ltr="value"
       aria-label={t(isRevealed ? "details.hideAddress" : "details.showAddress")}
-      trailing={<Icon name={isRevealed ? "eye-off-outline" : "eye-outline"} />}
+      trailingIcon={isRevealed ? "eye-off-outline" : "eye-outline"}
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );

@@ -11,7 +11,7 @@ import { HEALTH_TONES, MAX_SCORE, RISK_PENALTIES } from "./health";
 import { useHealth } from "./useHealth";
 import { useRiskFixes } from "./useRiskFixes";
 
-const RING_SIZE = 112;
+const RING_SIZE = 104;
 
 export function HealthCard(): ReactNode {
   const { t } = useTranslation("monitor");
@@ -35,7 +35,7 @@ export function HealthCard(): ReactNode {
           </Text>
         </ProgressRing>
         <View style={[styles.texts, isRow && styles.fill]}>
-          <Text variant="overline" color="secondary">
+          <Text variant="captionStrong" color="secondary">
             {t("health.title")}
           </Text>
           <Text variant="title" color={tone}>
@@ -57,9 +57,12 @@ export function HealthCard(): ReactNode {
           }
           trailing={
             fixes[risk] && (
-              <View style={styles.fix}>
-                <Button size="sm" variant="secondary" {...fixes[risk]} />
-              </View>
+              <Button
+                size="sm"
+                variant="secondary"
+                accessibilityHint={t(`risk.${risk}`)}
+                {...fixes[risk]}
+              />
             )
           }
         />
@@ -69,9 +72,8 @@ export function HealthCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: "center", gap: spacing.lg, padding: spacing.lg },
-  row: { flexDirection: "row" },
+  summary: { gap: spacing.lg, padding: spacing.lg },
+  row: { flexDirection: "row", alignItems: "center" },
   texts: { gap: spacing.xxs },
   fill: { flex: 1 },
-  fix: { maxWidth: "50%" },
 });

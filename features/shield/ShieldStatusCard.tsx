@@ -9,7 +9,7 @@ import type { Settings } from "@/features/settings/settingsStore";
 import { useConnectFlow } from "@/features/tunnel/ConnectFlowProvider";
 import { useConnectionStatus, useSystemStatus } from "@/features/tunnel/TunnelProvider";
 import { useOpenSystemSettings } from "@/features/tunnel/useOpenSystemSettings";
-import { Banner, Card, IconTile, SwitchItem } from "@/ui";
+import { Banner, Card, IconTile, SwitchItem, useIsLargeText } from "@/ui";
 
 const APPEARANCES = {
   off: { icon: "shield-off-outline", tone: "neutral" },
@@ -44,6 +44,7 @@ export function ShieldStatusCard(): ReactNode {
   const { canConnect, connect } = useConnectFlow();
   const updateSettings = useUpdateSettings();
   const openSystemSettings = useOpenSystemSettings();
+  const isLargeText = useIsLargeText();
   const { icon, tone } = APPEARANCES[coverage];
   const isFiltering = tone === "success";
 
@@ -63,7 +64,9 @@ export function ShieldStatusCard(): ReactNode {
     <>
       <Card padded={false} tone={isFiltering ? tone : undefined}>
         <SwitchItem
-          leading={<IconTile size="lg" icon={icon} tone={tone} solid={isFiltering} />}
+          leading={
+            !isLargeText && <IconTile size="lg" icon={icon} tone={tone} solid={isFiltering} />
+          }
           title={t("switch")}
           subtitle={t(`coverage.${coverage}`)}
           value={coverage !== "off"}

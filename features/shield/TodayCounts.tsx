@@ -9,7 +9,7 @@ import { FigureTile, Grid, Section } from "@/ui";
 import { useTodayCounts } from "./CountsProvider";
 
 const CATEGORIES = [
-  { category: "ads", icon: "advertisements-off", tone: "brand" },
+  { category: "ads", icon: "bullhorn-outline", tone: "brand" },
   { category: "trackers", icon: "radar", tone: "success" },
   { category: "phishing", icon: "hook", tone: "danger" },
   { category: "adult", icon: "eye-off-outline", tone: "warning" },

@@ -7,13 +7,14 @@ import { StyleSheet, View } from "react-native";
 import { useTunnelStore } from "@/features/tunnel/TunnelProvider";
 import { useServices } from "@/services/ServicesContext";
 import { spacing } from "@/theme";
-import { Button, Text, useAnnouncement, useErrorToast } from "@/ui";
+import { Button, Text, useAnnouncement, useErrorToast, useIsLargeText } from "@/ui";
 
 export function PendingChangesBanner(): ReactNode {
   const { t } = useTranslation("splitTunneling");
   const { tunnel } = useServices();
   const store = useTunnelStore();
   const showErrorToast = useErrorToast();
+  const isRow = !useIsLargeText();
   useAnnouncement(t("pending"));
 
   function handleReconnect(): void {
@@ -21,20 +22,20 @@ export function PendingChangesBanner(): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
-      <Text variant="captionStrong" style={styles.message}>
+    <View style={isRow ? styles.row : styles.column}>
+      <Text variant="captionStrong" style={isRow && styles.message}>
         {t("pending")}
       </Text>
-      <View style={styles.action}>
+      <View style={isRow && styles.action}>
         <Button size="sm" label={t("reconnect")} onPress={handleReconnect} />
       </View>
     </View>
   );
 }
 
-// One row, because it stays above the keyboard.
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  column: { gap: spacing.sm },
   message: { flex: 1 },
   action: { maxWidth: "50%" },
 });

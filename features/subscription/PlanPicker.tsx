@@ -28,24 +28,27 @@ export function PlanPicker({ plans, pendingAction, onSubscribe }: PlanPickerProp
   const { formatPercent } = useFormatter();
   const [selectedPlanId, setSelectedPlanId] = useState(plans[0]?.id ?? "yearly");
   const savingPercent = getYearlySavingPercent(plans);
-  const savingBadge = savingPercent > 0 && (
-    <Badge tone="success" label={t("saving", { percent: formatPercent(savingPercent) })} />
-  );
+  const saving = t("saving", { percent: formatPercent(savingPercent) });
 
   return (
     <>
       <List role="radiogroup" aria-label={t("plans")}>
-        {plans.map(({ id, displayPrice }) => (
-          <RadioItem
-            key={id}
-            title={t(`plan.${id}`)}
-            subtitle={t(`price.${id}`, { price: displayPrice })}
-            trailing={id === "yearly" && savingBadge}
-            selected={id === selectedPlanId}
-            disabled={pendingAction !== null}
-            onPress={() => setSelectedPlanId(id)}
-          />
-        ))}
+        {plans.map(({ id, displayPrice }) => {
+          const price = t(`price.${id}`, { price: displayPrice });
+          const hasSaving = id === "yearly" && savingPercent > 0;
+          return (
+            <RadioItem
+              key={id}
+              title={t(`plan.${id}`)}
+              subtitle={price}
+              trailing={hasSaving && <Badge tone="success" label={saving} />}
+              aria-valuetext={hasSaving ? `${price}, ${saving}` : price}
+              selected={id === selectedPlanId}
+              disabled={pendingAction !== null}
+              onPress={() => setSelectedPlanId(id)}
+            />
+          );
+        })}
       </List>
       <Button
         label={t("subscribe")}

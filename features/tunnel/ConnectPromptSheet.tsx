@@ -49,7 +49,12 @@ export function ConnectPromptSheet({
   }
 
   return (
-    <BottomSheet visible title={t(`prompt.${prompt}.title`)} onClose={onClose}>
+    <BottomSheet
+      visible
+      title={t(`prompt.${prompt}.title`)}
+      onClose={onClose}
+      footer={<Button label={t(`prompt.${prompt}.action`)} onPress={handleAction} />}
+    >
       <Text color="secondary">{t(`prompt.${prompt}.message`)}</Text>
       {prompt === "consent" && (
         <List>
@@ -74,7 +79,6 @@ export function ConnectPromptSheet({
           onPress={() => openSystemSettings("vpn")}
         />
       )}
-      <Button label={t(`prompt.${prompt}.action`)} onPress={handleAction} />
     </BottomSheet>
   );
 }

@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
   number: {
     minWidth: spacing.xl,
     minHeight: spacing.xl,
+    paddingHorizontal: spacing.sm,
     justifyContent: "center",
     borderRadius: radius.pill,
   },
