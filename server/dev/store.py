@@ -2,7 +2,8 @@
 
 A receipt is `dev:<plan>:<account id>:<purchase time in epoch milliseconds>`. The purchase is
 pending for APPROVAL_DELAY, then active, and renews forever. `POST /dev/store/status` overrides
-the status. Overrides are kept in Redis, so that the API and the worker agree.
+the status. Overrides are kept in Redis, so that the API and the worker agree. The payload of a
+notification is the receipt.
 """
 
 import re
@@ -14,7 +15,6 @@ from flask import current_app
 from pydantic import BaseModel
 
 from stateside.clients.store import (
-    InvalidNotificationError,
     Plan,
     Purchase,
     PurchaseNotFoundError,
@@ -48,7 +48,7 @@ class FakeStore:
         return reference
 
     def parse_notification(self, payload: str, bearer_token: str) -> PurchaseReference | None:
-        raise InvalidNotificationError("the fake store does not call webhooks")
+        return PurchaseReference(payload)
 
     def fetch_purchase(self, reference: PurchaseReference) -> Purchase:
         match = RECEIPT_PATTERN.fullmatch(reference.provider_ref)
