@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, exists, select, tuple_
 from sqlalchemy.orm import aliased
 
 from stateside.errors import ApiError, ErrorCode
@@ -58,7 +58,8 @@ def _build_language_filter(language: Language) -> ColumnElement[bool]:
     is_translated = exists().where(
         translation.original_id == Post.id, translation.language == language, translation.published
     )
-    return or_(Post.language == language, and_(Post.language == Language.ENGLISH, ~is_translated))
+    # Inside an OR, the subquery cannot become an anti-join, and PostgreSQL scans every post.
+    return and_(Post.language.in_([language, Language.ENGLISH]), ~is_translated)
 
 
 def _encode_cursor(post: Post) -> str:
