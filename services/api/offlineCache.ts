@@ -83,6 +83,8 @@ export function createPersistOptions(
     persister: createAsyncStoragePersister({
       storage: skipUnchangedWrites(storage),
       key: STORAGE_KEY,
+      // Changes are rare, and a delayed write is lost if the system suspends and ends the app.
+      throttleTime: 0,
       serialize: serializeCache,
       deserialize: deserializeCache,
     }),
