@@ -106,6 +106,18 @@ it("shows each alert once when the app and the background task deliver together"
   expect(services.push.notifications.map(({ id }) => id)).toEqual(["alert-1", "alert-2"]);
 });
 
+it("delivers on the next run after a start with a locked keychain", async () => {
+  const { services } = setUpAlerts(PAYMENT_PROBLEM);
+  const getItem = jest.spyOn(services.secureStorage, "getItem");
+  getItem.mockRejectedValue(new Error("User interaction is not allowed"));
+  await deliverAlerts(services);
+  getItem.mockRestore();
+
+  await deliverAlerts(services);
+
+  expect(services.push.notifications).toHaveLength(1);
+});
+
 it("sends no request after the sign-in has expired", async () => {
   const { services } = setUpAlerts();
   await services.session.endSession("session_expired");

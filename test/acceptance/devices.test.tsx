@@ -12,7 +12,9 @@ let phones;
 
 beforeEach(async () => {
   const credentials = await createAccount();
-  phones = await Promise.all(DEVICE_NAMES.map((name) => createSignedInPhone(credentials, name)));
+  // Five concurrent password hashes could exceed the request timeout on a slow machine.
+  phones = [];
+  for (const name of DEVICE_NAMES) phones.push(await createSignedInPhone(credentials, name));
   await renderApp(createPhone());
   await signIn(credentials.email, credentials.password);
 });

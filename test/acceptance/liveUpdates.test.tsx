@@ -1,12 +1,14 @@
 /** The app's Socket.IO client against the real server. Only the notification tray is a fake. */
 
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { deliverAlerts } from "@/features/alerts/deliverAlerts";
 import type { Credentials } from "@/features/auth/schemas";
 import { unwrapResponse } from "@/services/api/errors";
 import { openSocket } from "@/services/api/socket";
 import type { Services } from "@/services/ServicesContext";
+import { pressButton } from "@/test/actions";
+import { STATUSES } from "@/test/fakes/fakeTunnel";
 import { renderScreen } from "@/test/render";
 
 import { API_URL, createAccount, createSignedInPhone } from "./harness";
@@ -44,6 +46,17 @@ it("lists a device that is added while the screen is open", async () => {
   await createSignedInPhone(credentials, "Second phone");
 
   expect(await screen.findByText("Second phone")).toBeOnTheScreen();
+});
+
+it("wipes the phone on a sign-out whose disconnect reopens the socket", async () => {
+  const phone = await renderConnectedPhone(await createAccount());
+  await act(async () => phone.tunnel.emitStatus(STATUSES.connected));
+
+  await pressButton(/First phone/);
+  await pressButton("Remove");
+  await pressButton("Yes, sign out");
+
+  await waitFor(() => expect([...phone.secureStorage.items]).toEqual([]));
 });
 
 it("notifies of a new device on the account", async () => {
