@@ -3,7 +3,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { useSaveProfile } from "@/features/auth/AuthProvider";
+import { useProfileStore, useSaveProfile } from "@/features/auth/AuthProvider";
 import { logError } from "@/lib/errors";
 import { useLanguage } from "@/lib/i18n/useLanguage";
 import type { ApiSchemas } from "@/services/api/client";
@@ -32,6 +32,7 @@ export function useUpdateAccount(): (changes: ApiSchemas["ProfileUpdate"]) => Pr
 export function useAccountSync(): void {
   const { data: account } = useAccount();
   const language = useLanguage();
+  const profileStore = useProfileStore();
   const saveProfile = useSaveProfile();
   const updateAccount = useEffectEvent(useUpdateAccount());
   const accountLanguage = account?.language;
@@ -41,8 +42,15 @@ export function useAccountSync(): void {
     saveProfile(account).catch((error: unknown) => logError("Saving the profile", error));
   }, [account, saveProfile]);
 
+  // Each app language is copied once, so a later choice in the portal or on another phone stays.
   useEffect(() => {
-    if (accountLanguage === undefined || accountLanguage === language) return;
-    updateAccount({ language }).catch((error: unknown) => logError("Saving the language", error));
-  }, [accountLanguage, language]);
+    async function syncLanguage(): Promise<void> {
+      if (accountLanguage !== language) await updateAccount({ language });
+      await profileStore.saveState({ syncedLanguage: language });
+    }
+
+    if (accountLanguage === undefined || profileStore.getState().syncedLanguage === language)
+      return;
+    syncLanguage().catch((error: unknown) => logError("Saving the language", error));
+  }, [accountLanguage, language, profileStore]);
 }

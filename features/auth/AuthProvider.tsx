@@ -14,6 +14,8 @@ import { createProfileStore, type Profile, type ProfileStore } from "./profileSt
 const [AuthContext, useAuthStore] = createRequiredContext<AuthStore>("Auth");
 const [ProfileContext, useProfileStore] = createRequiredContext<ProfileStore>("Profile");
 
+export { useProfileStore };
+
 export function AuthProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <StoreProvider context={AuthContext} createStore={createAuthStore}>
