@@ -7,14 +7,18 @@ const RELEASE_ENVIRONMENT = {
 };
 
 describe("readReleaseSettings", () => {
-  it.each([undefined, "", "http://api.example.com", "api.example.com", "https://"])(
-    "rejects the API URL %p in a release build",
-    (apiUrl) => {
-      const environment = { ...RELEASE_ENVIRONMENT, STATESIDE_API_URL: apiUrl };
+  it.each([
+    undefined,
+    "",
+    "http://api.example.com",
+    "api.example.com",
+    "https://",
+    "https://example.com/api",
+  ])("rejects the API URL %p in a release build", (apiUrl) => {
+    const environment = { ...RELEASE_ENVIRONMENT, STATESIDE_API_URL: apiUrl };
 
-      expect(() => readReleaseSettings(environment)).toThrow("STATESIDE_API_URL");
-    },
-  );
+    expect(() => readReleaseSettings(environment)).toThrow("STATESIDE_API_URL");
+  });
 
   it.each([undefined, "support"])("rejects the support email %p in a release build", (email) => {
     const environment = { ...RELEASE_ENVIRONMENT, STATESIDE_SUPPORT_EMAIL: email };

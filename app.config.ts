@@ -96,6 +96,12 @@ interface ReleaseSettings {
   supportEmail: string | undefined;
 }
 
+function isHttpsOrigin(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { host, href } = new URL(text);
+  return href === `https://${host}/`;
+}
+
 /** Expo CLI sets NODE_ENV to "production" whenever it bundles a release. */
 export function readReleaseSettings(
   environment: Record<string, string | undefined>,
@@ -104,9 +110,9 @@ export function readReleaseSettings(
   const supportEmail = environment.STATESIDE_SUPPORT_EMAIL?.trim();
 
   if (environment.NODE_ENV === "production") {
-    if (!apiUrl || !URL.canParse(apiUrl) || new URL(apiUrl).protocol !== "https:") {
+    if (!apiUrl || !isHttpsOrigin(apiUrl)) {
       throw new Error(
-        `STATESIDE_API_URL must be an https:// URL in a release build, got "${apiUrl ?? ""}".`,
+        `STATESIDE_API_URL must be an https:// URL without a path in a release build, got "${apiUrl ?? ""}".`,
       );
     }
     if (!supportEmail || !/^[^\s@]+@[^\s@]+$/.test(supportEmail)) {
