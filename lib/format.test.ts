@@ -72,6 +72,13 @@ it.each([
   expect(createTestFormatter().formatDay(date)).toBe(expected);
 });
 
+it.each([
+  ["en", "Fri"],
+  ["ru", "пт"],
+])("abbreviates a weekday as %s does", (language, expected) => {
+  expect(createTestFormatter(language).formatWeekday("2027-01-08")).toBe(expected);
+});
+
 it("uses the language's clock", () => {
   expect(createTestFormatter("de").formatTime(new Date(2027, 0, 8, 15, 5).getTime())).toBe("15:05");
 });

@@ -101,7 +101,8 @@ export function createFormatter(language: Language, t: TFunction<"format">): For
     formatTimer,
     formatDate,
     formatDay,
-    formatWeekday: (date) => localizeDate(date, language).format("ddd"),
+    // The standard Russian abbreviations have two letters.
+    formatWeekday: (date) => localizeDate(date, language).format(language === "ru" ? "dd" : "ddd"),
     // dayjs has no Hindi day periods.
     formatTime: (date) =>
       new Date(date).toLocaleTimeString(locale, { hour: "numeric", minute: "2-digit" }),

@@ -45,6 +45,15 @@ it("has strings for each language of the picker", () => {
   expect(Object.keys(resources).sort()).toEqual([...LANGUAGES].sort());
 });
 
+// The first letter sets a paragraph's direction, unless a right-to-left mark (U+200F) precedes it.
+it("starts no Arabic sentence with a Latin letter", () => {
+  const texts = Object.values(flattenStrings(resources.ar)).map((text) =>
+    text.replace(/{{.*?}}/g, ""),
+  );
+
+  expect(texts.filter((text) => /^[^\p{L}\u200F]*[a-z].*\p{sc=Arabic}/iu.test(text))).toEqual([]);
+});
+
 describe.each(Object.keys(resources))("%s", (language) => {
   const strings = flattenStrings(resources[language]);
 

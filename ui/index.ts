@@ -16,7 +16,7 @@ export { EmptyState } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
 export { ExpandableItem } from "./ExpandableItem";
 export { FigureRow, FigureTile } from "./Figure";
-export { useIsLargeText } from "./fontScale";
+export { useIsCompactWidth, useIsLargeText } from "./fontScale";
 export { Grid } from "./Grid";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";

@@ -88,7 +88,7 @@ export function SettingsScreen(): ReactNode {
           <ListItem
             icon="fingerprint"
             title={t("link.security")}
-            value={t(biometricLock ? "appLockOn" : "appLockOff")}
+            subtitle={t(biometricLock ? "appLockOn" : "appLockOff")}
             onPress={() => navigate("SecuritySettings")}
           />
         </List>

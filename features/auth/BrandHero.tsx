@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { spacing, useTheme } from "@/theme";
-import { BrandMark, Text } from "@/ui";
+import { BrandMark, Text, useIsCompactWidth } from "@/ui";
 
 const MARK_RATIO = 0.44;
 const RINGS = [
@@ -23,6 +23,7 @@ interface BrandHeroProps {
 
 export function BrandHero({ title, message, emblemRatio }: BrandHeroProps): ReactNode {
   const { tones } = useTheme();
+  const titleVariant = useIsCompactWidth() ? "title" : "largeTitle";
   const emblemSize = useWindowDimensions().height * emblemRatio;
 
   return (
@@ -44,7 +45,7 @@ export function BrandHero({ title, message, emblemRatio }: BrandHeroProps): Reac
           <BrandMark size={emblemSize * MARK_RATIO} />
         </View>
       </View>
-      <Text role="heading" variant="largeTitle" align="center">
+      <Text role="heading" variant={titleVariant} align="center">
         {title}
       </Text>
       {message !== undefined && (

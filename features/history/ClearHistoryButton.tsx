@@ -3,7 +3,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ConfirmDialog, IconButton, useIsLargeText } from "@/ui";
+import { Button, ConfirmDialog, IconButton, useIsCompactWidth } from "@/ui";
 
 import { useHistory } from "./HistoryProvider";
 
@@ -11,7 +11,7 @@ export function ClearHistoryButton(): ReactNode {
   const { t } = useTranslation("history");
   const { sessions, clearSessions } = useHistory();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const isLargeText = useIsLargeText();
+  const isCompactWidth = useIsCompactWidth();
   if (sessions.length === 0) return null;
 
   const action = { label: t("clearAll"), onPress: () => setIsDialogOpen(true) };
@@ -23,7 +23,7 @@ export function ClearHistoryButton(): ReactNode {
 
   return (
     <>
-      {isLargeText ? (
+      {isCompactWidth ? (
         <IconButton icon="trash-can-outline" {...action} />
       ) : (
         <Button size="sm" variant="text" tone="danger" {...action} />

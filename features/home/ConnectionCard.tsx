@@ -71,7 +71,7 @@ export function ConnectionCard(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     gap: spacing.sm,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.xl,
     overflow: "hidden",
   },

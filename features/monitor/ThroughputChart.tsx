@@ -46,7 +46,7 @@ function RateFigure({
           {label}
         </Text>
       </View>
-      <Text variant="figure" tabular>
+      <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
         {rate}
       </Text>
     </View>
