@@ -40,7 +40,7 @@ def update_profile(body: ProfileUpdate) -> AccountResponse:
 @blueprint.output(EmptySchema, status_code=204)
 def delete_account(body: AccountDeletionRequest) -> str:
     """Cancel Google Play renewals, then delete the account and all its data."""
-    service.delete_account(get_current_user(), body.password)
+    service.delete_account(get_current_session(), body.password)
     return ""
 
 
@@ -60,7 +60,7 @@ def change_password(body: PasswordChangeRequest) -> str:
 @blueprint.output(AccountResponse)
 def change_email(body: EmailChangeRequest) -> AccountResponse:
     """Change the email address."""
-    service.change_email(get_current_user(), body.password, body.email)
+    service.change_email(get_current_session(), body.password, body.email)
     return AccountResponse.model_validate(get_current_user())
 
 

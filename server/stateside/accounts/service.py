@@ -7,8 +7,8 @@ from stateside.accounts.queries import reserve_email
 from stateside.accounts.schemas import ProfileUpdate
 from stateside.auth.models import AuthSession
 from stateside.auth.passwords import hash_password, verify_password
-from stateside.auth.sessions import revoke_sessions
-from stateside.devices.service import list_public_keys, lock_devices
+from stateside.auth.sessions import lock_active_session, revoke_sessions
+from stateside.devices.service import list_public_keys
 from stateside.errors import ApiError, ErrorCode
 from stateside.events import SignOutReason, emit_peers_changed
 from stateside.extensions import db
@@ -26,16 +26,16 @@ def update_profile(user: User, update: ProfileUpdate) -> None:
     db.session.commit()
 
 
-def change_email(user: User, password: str, email: str) -> None:
-    _confirm_password(user, password)
-    if email != user.email:
+def change_email(session: AuthSession, password: str, email: str) -> None:
+    _authorize_change(session, password)
+    if email != session.user.email:
         reserve_email(email)
-        user.email = email
+        session.user.email = email
         db.session.commit()
 
 
 def change_password(session: AuthSession, current_password: str, new_password: str) -> None:
-    _confirm_password(session.user, current_password)
+    _authorize_change(session, current_password)
     replace_password(session.user, new_password, kept_session=session)
 
 
@@ -52,11 +52,11 @@ def replace_password(user: User, new_password: str, kept_session: AuthSession | 
     db.session.commit()
 
 
-def delete_account(user: User, password: str) -> None:
+def delete_account(session: AuthSession, password: str) -> None:
     """Delete every row of the user. If a renewal cannot be canceled, nothing is deleted."""
-    _confirm_password(user, password)
+    _authorize_change(session, password)
+    user = session.user
     cancel_renewals(user.id)
-    lock_devices(user.id)
     public_keys = list_public_keys(user.id)
     revoke_sessions(AuthSession.user_id == user.id, SignOutReason.ACCOUNT_DELETED)
     db.session.execute(delete(User).where(User.id == user.id))
@@ -64,7 +64,9 @@ def delete_account(user: User, password: str) -> None:
     emit_peers_changed(public_keys)
 
 
-def _confirm_password(user: User, password: str) -> None:
-    enforce_rate_limit(PASSWORD_CHECKS_PER_ACCOUNT, user.id)
-    if not verify_password(user, password):
+def _authorize_change(session: AuthSession, password: str) -> None:
+    """Check `password`, then lock the account until the transaction ends."""
+    enforce_rate_limit(PASSWORD_CHECKS_PER_ACCOUNT, session.user_id)
+    if not verify_password(session.user, password):
         raise ApiError(ErrorCode.WRONG_PASSWORD)
+    lock_active_session(session)

@@ -18,7 +18,7 @@ def authenticate_user(access_token: str) -> AuthSession:
     claims = verify_token(access_token, "access")
     if claims is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    session = get_active_session(claims)
+    session = get_active_session(claims.session_id, claims.user_id)
     enforce_rate_limit(REQUESTS_PER_ACCOUNT, session.user_id)
     return session
 

@@ -5,10 +5,10 @@ from uuid import uuid4
 from sqlalchemy import delete, select
 
 from stateside.accounts.models import User
-from stateside.accounts.queries import find_user_by_email, reserve_email
+from stateside.accounts.queries import find_user_by_email, lock_account, reserve_email
 from stateside.auth.models import AuthSession, get_session_expiry_date
 from stateside.auth.passwords import hash_password, verify_password
-from stateside.auth.sessions import get_active_session, revoke_sessions
+from stateside.auth.sessions import get_active_session, lock_active_session, revoke_sessions
 from stateside.auth.tokens import verify_token
 from stateside.client_address import get_client_network
 from stateside.clock import get_today
@@ -18,7 +18,6 @@ from stateside.events import SignOutReason, disconnect_session
 from stateside.extensions import db
 from stateside.languages import Language
 from stateside.rate_limits import RateLimit, enforce_rate_limit
-from stateside.transactions import acquire_lock
 
 # Limits per address are generous, because all users of a gateway share its address.
 SIGN_UPS_PER_ADDRESS = RateLimit("sign-ups-per-address", "60/minute")
@@ -61,8 +60,8 @@ def refresh_session(refresh_token: str) -> AuthSession:
     if claims is None:
         raise ApiError(ErrorCode.SESSION_EXPIRED)
     enforce_rate_limit(REFRESHES_PER_SESSION, claims.session_id)
-    acquire_lock(f"session:{claims.session_id}")
-    session = get_active_session(claims)
+    lock_account(claims.user_id)
+    session = get_active_session(claims.session_id, claims.user_id)
 
     if claims.token_id == session.refresh_token_id:
         session.previous_refresh_token_id = session.refresh_token_id
@@ -81,6 +80,7 @@ def refresh_session(refresh_token: str) -> AuthSession:
 
 def sign_out(session: AuthSession) -> None:
     """End the session and remove its device."""
+    lock_active_session(session)
     if session.device:
         delete_device(session, session.device)
     db.session.execute(delete(AuthSession).where(AuthSession.id == session.id))

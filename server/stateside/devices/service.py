@@ -8,10 +8,11 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
+from stateside.accounts.queries import lock_account
 from stateside.alerts.schemas import NewDeviceAlert
 from stateside.alerts.service import raise_alert
 from stateside.auth.models import AuthSession
-from stateside.auth.sessions import revoke_sessions
+from stateside.auth.sessions import lock_active_session, revoke_sessions
 from stateside.clock import get_today
 from stateside.devices.models import Device, PushToken, device_address_sequence
 from stateside.devices.schemas import DeviceRegistration
@@ -46,14 +47,9 @@ def list_public_keys(user_id: UUID) -> list[str]:
     return [device.wg_public_key for device in list_devices(user_id)]
 
 
-def lock_devices(user_id: UUID) -> None:
-    """Serialize changes to the user's devices until the transaction ends."""
-    acquire_lock(f"devices:{user_id}")
-
-
 def register_device(session: AuthSession, registration: DeviceRegistration) -> Device:
     """Create the device unless its key is registered, and bind `session` to it."""
-    lock_devices(session.user_id)
+    lock_active_session(session)
     acquire_lock(f"public-key:{registration.wg_public_key}")
     device = db.session.scalar(
         select(Device).where(Device.wg_public_key == registration.wg_public_key)
@@ -77,7 +73,8 @@ def rename_device(user_id: UUID, device_id: UUID, name: str) -> Device:
 
 
 def remove_device(session: AuthSession, device_id: UUID) -> None:
-    delete_device(session, _get_locked_device(session.user_id, device_id))
+    lock_active_session(session)
+    delete_device(session, get_device(session.user_id, device_id))
     db.session.commit()
 
 
@@ -123,7 +120,7 @@ def _create_device(user_id: UUID, registration: DeviceRegistration) -> Device:
 
 
 def _get_locked_device(user_id: UUID, device_id: UUID) -> Device:
-    lock_devices(user_id)
+    lock_account(user_id)
     return get_device(user_id, device_id)
 
 

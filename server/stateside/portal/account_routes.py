@@ -47,8 +47,7 @@ def change_email() -> ResponseReturnValue:
     form = forms.ChangeEmailForm()
     if form.validate_on_submit():
         with forms.capture_errors(form):
-            user = get_auth_session().user
-            accounts.change_email(user, form.data["password"], form.data["email"])
+            accounts.change_email(get_auth_session(), form.data["password"], form.data["email"])
             return _redirect_to_account(gettext("Email changed."))
     return render_template("portal/change_email.html", form=form)
 
@@ -95,16 +94,16 @@ def download_export() -> ResponseReturnValue:
 
 @blueprint.route("/delete", methods=["GET", "POST"])
 def delete_account() -> ResponseReturnValue:
-    user = get_auth_session().user
+    session = get_auth_session()
     form = forms.PasswordForm()
     if form.validate_on_submit():
         with forms.capture_errors(form):
-            accounts.delete_account(user, form.data["password"])
+            accounts.delete_account(session, form.data["password"])
             logout_user()
             flash(gettext("Your account has been deleted."), "success")
             return redirect(url_for("portal.auth.sign_in"))
     return render_template(
-        "portal/delete_account.html", form=form, access=get_access_summary(user.id)
+        "portal/delete_account.html", form=form, access=get_access_summary(session.user_id)
     )
 
 

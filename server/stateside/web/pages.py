@@ -4,7 +4,8 @@ from http import HTTPStatus
 from typing import NoReturn
 
 from apiflask import APIBlueprint
-from flask import Response, abort, render_template
+from flask import Response, abort, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
 from flask_babel import gettext
 from flask_wtf import CSRFProtect
 
@@ -47,8 +48,11 @@ def _add_security_headers(response: Response) -> Response:
     return response
 
 
-def _render_error_page(error: Exception) -> tuple[str, int]:
+def _render_error_page(error: Exception) -> ResponseReturnValue:
     status_code = convert_error(error).status_code
+    if status_code == HTTPStatus.UNAUTHORIZED:
+        # The session ended during the request, as after a double click on "Delete account".
+        return redirect(url_for("portal.auth.sign_in"))
     title, message = _describe_status(status_code)
     return render_template("web/error.html", title=title, message=message), status_code
 

@@ -174,3 +174,12 @@ def test_deletion_form_explains_a_store_outage(client, monkeypatch):
     response = submit_form(client, "/portal/delete", password=PASSWORD)
 
     assert "nothing was deleted" in response.text
+
+
+def test_session_that_ends_during_a_request_leads_to_sign_in(client, monkeypatch):
+    error = ApiError(ErrorCode.ACCOUNT_DELETED)
+    monkeypatch.setattr(accounts, "lock_active_session", Mock(side_effect=error))
+
+    response = submit_form(client, "/portal/delete", password=PASSWORD)
+
+    assert response.location == "/portal/sign-in"
