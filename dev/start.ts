@@ -3,6 +3,8 @@ import { type ChildProcess, spawn } from "node:child_process";
 import { createInterface } from "node:readline";
 
 const BACKEND_READY_PREFIX = "API ready at";
+/** These keep Expo CLI from contacting its servers, downloading tools and broadcasting on the LAN. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -29,7 +31,7 @@ function startMetro(): void {
   superviseChild(
     spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
       stdio: "inherit",
-      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...process.env },
+      env: { ...EXPO_ENVIRONMENT, ...process.env },
     }),
   );
 }
