@@ -8,13 +8,14 @@ from stateside.clients.object_storage import ObjectNotFoundError, StoredObject
 from stateside.context import get_clients
 
 CONTENT_TYPE = "application/gzip"
+COMPRESSION_LEVEL = 6
 
 
 def save_rule_set(rule_set: RuleSet) -> str:
     """Store `rule_set` and return its version."""
     content = serialize_rule_set(rule_set)
     version = hashlib.sha256(content).hexdigest()
-    compressed = gzip.compress(content, compresslevel=6)
+    compressed = gzip.compress(content, COMPRESSION_LEVEL)
     get_clients().object_storage.put_object(_get_key(version), compressed, CONTENT_TYPE)
     return version
 

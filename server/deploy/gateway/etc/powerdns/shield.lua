@@ -1,6 +1,10 @@
 -- The web shield: PowerDNS Recursor hooks that filter by the address that a query was sent to.
 -- A hook returns true when it has written the answer. Names are lowercase, without a final dot.
 
+-- The recursor gives every hook argument a new metatable, so compiled traces are slower than the
+-- interpreter.
+jit.off()
+
 local ffi = require("ffi")
 local domain_index = dofile("/etc/powerdns/domain_index.lua")
 local family = dofile("/etc/powerdns/family.lua")
