@@ -39,6 +39,8 @@ function startMetro(): void {
 function startBackend(onReady: () => void): void {
   const backend = spawn("poetry", ["-C", "server", "run", "python", "-u", "-m", "dev"], {
     stdio: ["ignore", "pipe", "inherit"],
+    // In its own process group, it gets no SIGINT from the terminal and stops its children in order.
+    detached: true,
   });
   superviseChild(backend);
   createInterface({ input: backend.stdout }).on("line", (line) => {
