@@ -60,9 +60,7 @@ class Gateway:
 
     def start_wireguard(self) -> None:
         """Bring wg0 up with no peers, as wg-quick does from the same file."""
-        parser = configparser.ConfigParser(interpolation=None)
-        parser.read(self.namespace.get_path(f"/etc/wireguard/{INTERFACE}.conf"))
-        settings = parser["Interface"]
+        settings = self._read_ini_file(f"/etc/wireguard/{INTERFACE}.conf")["Interface"]
         self.wireguard = start_interface(
             self.namespace, self._wireguard_executable, self._key_pair.private_key
         )
@@ -79,6 +77,10 @@ class Gateway:
     def start_resolver(self) -> None:
         self.resolver = self.namespace.start("resolver", "pdns_recursor")
         self.namespace.wait_for_port(self.resolver, 53)
+
+    def wipe_resolver_caches(self) -> None:
+        unit = self._read_ini_file("/etc/systemd/system/stateside-cache-wipe.service")
+        self.namespace.run(*unit["Service"]["ExecStart"].replace("$$", "$").split())
 
     def configure_agent(self, api_url: str, server_token: str, ca_path: Path) -> None:
         self._agent_environment = {
@@ -125,3 +127,8 @@ class Gateway:
 
     def wait_for_peer(self, public_key: str) -> None:
         wait_until(lambda: self.has_peer(public_key), f"{self.ipv4} has the peer {public_key}")
+
+    def _read_ini_file(self, path: str) -> configparser.ConfigParser:
+        parser = configparser.ConfigParser(interpolation=None)
+        parser.read(self.namespace.get_path(path))
+        return parser
