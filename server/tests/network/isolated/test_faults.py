@@ -21,6 +21,10 @@ def _restart_stopped_services(backend, gateway):
     backend.start_stopped_services()
 
 
+def count_queued_tasks(backend):
+    return int(backend.namespace.run("redis-cli", "LLEN", "stateside:celery"))
+
+
 def restart_agent_until_failure(gateway):
     """Make the agent fetch the peer list now, and wait until that has failed."""
     log_size = len(gateway.agent.log_path.read_text())
@@ -62,6 +66,17 @@ def test_api_agent_and_worker_recover_after_an_outage(backend, gateway, create_d
 
     assert device.fetch_observed_address() == gateway.ipv4
     assert backend.wait_for_mail(device.account.email)
+
+
+def test_scheduler_enqueues_tasks_after_a_redis_outage(backend):
+    backend.wait_for_scheduler()
+    backend.stop_service("redis")
+
+    # A suspended worker leaves the scheduler's tasks in the queue.
+    with backend.services["worker"].suspend():
+        backend.start_stopped_services()
+
+        assert wait_until(lambda: count_queued_tasks(backend), "a scheduled task is enqueued")
 
 
 @pytest.mark.parametrize("service", ["api", "postgresql"])
