@@ -145,7 +145,13 @@ describe("throughput", () => {
     expect(screen.getByLabelText("Download: 10 Mbps")).toBeOnTheScreen();
   });
 
-  it("restarts from zero with a new session", async () => {
+  it("shows no rate before the first measurement", async () => {
+    await renderVerifiedExit();
+
+    expect(screen.getByLabelText("Download: –")).toBeOnTheScreen();
+  });
+
+  it("discards the rate when a new session starts", async () => {
     const services = await renderVerifiedExit();
     await emitStatus(services, {
       session: { ...FAKE_SESSION, duration_ms: 1000, bytes_in: 500_000 },
@@ -155,7 +161,7 @@ describe("throughput", () => {
       session: { ...FAKE_SESSION, id: "session-next", duration_ms: 2000 },
     });
 
-    expect(screen.getByLabelText("Download: 0 kbps")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Download: –")).toBeOnTheScreen();
   });
 
   it("mirrors the chart in a right-to-left layout", async () => {

@@ -9,11 +9,12 @@ import { useFormatter } from "@/lib/format";
 import { spacing, type Tone, useTheme } from "@/theme";
 import { Card, getDirectionSign, Grid, Icon, type IconName, Section, Text } from "@/ui";
 
-import { buildLinePath, IDLE_SAMPLE, SAMPLE_COUNT, type ThroughputSample } from "./throughput";
+import { buildLinePath, SAMPLE_COUNT, type ThroughputSample } from "./throughput";
 import { useThroughput } from "./useThroughput";
 
 const CHART_WIDTH = 320;
 const CHART_HEIGHT = 88;
+const SAMPLE_WIDTH = CHART_WIDTH / (SAMPLE_COUNT - 1);
 const LINE_WIDTH = 2;
 /** The scale never drops below 1 Mbps, so that background traffic stays near the baseline. */
 const MIN_SCALE_BYTES_PER_SECOND = 125_000;
@@ -30,13 +31,14 @@ function RateFigure({
   sample,
 }: {
   direction: Direction;
-  sample: ThroughputSample;
+  sample: ThroughputSample | undefined;
 }): ReactNode {
   const { t } = useTranslation("tunnel");
   const { tones } = useTheme();
+  const { formatBitRate } = useFormatter();
   const { icon, tone } = SERIES[direction];
   const label = t(`traffic.${direction}`);
-  const rate = useFormatter().formatBitRate(sample[direction]);
+  const rate = sample ? formatBitRate(sample[direction]) : "–";
 
   return (
     <View accessible aria-label={`${label}: ${rate}`}>
@@ -58,17 +60,20 @@ export function ThroughputChart(): ReactNode {
   const { colors, tones } = useTheme();
   const gradientId = useId();
   const samples = useThroughput();
-  const latestSample = samples.at(-1) ?? IDLE_SAMPLE;
+  const latestSample = samples.at(-1);
   const maxRate = Math.max(
     MIN_SCALE_BYTES_PER_SECOND,
     ...samples.flatMap(({ download, upload }) => [download, upload]),
   );
 
+  // The latest sample is at the chart's end.
+  const startX = (SAMPLE_COUNT - samples.length) * SAMPLE_WIDTH;
+
   function buildSeriesPath(direction: Direction): string {
     const plotHeight = CHART_HEIGHT - 2 * LINE_WIDTH;
     return buildLinePath(
       samples.map((sample, index) => ({
-        x: (index / (SAMPLE_COUNT - 1)) * CHART_WIDTH,
+        x: startX + index * SAMPLE_WIDTH,
         y: LINE_WIDTH + (1 - sample[direction] / maxRate) * plotHeight,
       })),
     );
@@ -112,7 +117,9 @@ export function ThroughputChart(): ReactNode {
                 strokeDasharray="3 4"
               />
             ))}
-            <Path d={`${downloadPath}V${CHART_HEIGHT}H0Z`} fill={`url(#${gradientId})`} />
+            {latestSample && (
+              <Path d={`${downloadPath}V${CHART_HEIGHT}H${startX}Z`} fill={`url(#${gradientId})`} />
+            )}
             <Path
               d={buildSeriesPath("upload")}
               fill="none"

@@ -11,8 +11,6 @@ export interface ThroughputSample {
   upload: number;
 }
 
-export const IDLE_SAMPLE: ThroughputSample = { download: 0, upload: 0 };
-
 /** `current` must be a later reading of the same session. */
 export function computeSample(previous: ActiveSession, current: ActiveSession): ThroughputSample {
   const elapsedSeconds = (current.duration_ms - previous.duration_ms) / 1000;

@@ -7,18 +7,16 @@ import { SESSION_POLL_INTERVAL_MS, useSessionPolling } from "@/features/tunnel/u
 import { useIsScreenVisible } from "@/features/tunnel/visibility";
 import type { ActiveSession } from "@/modules/vpn-tunnel/types";
 
-import { computeSample, IDLE_SAMPLE, SAMPLE_COUNT, type ThroughputSample } from "./throughput";
+import { computeSample, SAMPLE_COUNT, type ThroughputSample } from "./throughput";
 
 /** A reading that follows the last sample sooner than this came from an event, and is skipped. */
 const MIN_SAMPLE_INTERVAL_MS = SESSION_POLL_INTERVAL_MS / 2;
 
-const IDLE_SAMPLES = Array<ThroughputSample>(SAMPLE_COUNT).fill(IDLE_SAMPLE);
-
-/** Returns `SAMPLE_COUNT` samples, oldest first. */
+/** Returns up to `SAMPLE_COUNT` samples, oldest first. There are none at first. */
 export function useThroughput(): ThroughputSample[] {
   const store = useTunnelStore();
   const isVisible = useIsScreenVisible();
-  const [samples, setSamples] = useState(IDLE_SAMPLES);
+  const [samples, setSamples] = useState<ThroughputSample[]>([]);
   useSessionPolling();
 
   useEffect(() => {
@@ -28,16 +26,16 @@ export function useThroughput(): ThroughputSample[] {
       if (session === previous.session) return;
       if (session === null || session.id !== baseline?.id) {
         baseline = session;
-        setSamples(IDLE_SAMPLES);
+        setSamples([]);
       } else if (session.duration_ms - baseline.duration_ms >= MIN_SAMPLE_INTERVAL_MS) {
         const sample = computeSample(baseline, session);
         baseline = session;
-        setSamples((earlierSamples) => [...earlierSamples.slice(1), sample]);
+        setSamples((earlierSamples) => [...earlierSamples, sample].slice(-SAMPLE_COUNT));
       }
     });
     return () => {
       unsubscribe();
-      setSamples(IDLE_SAMPLES);
+      setSamples([]);
     };
   }, [isVisible, store]);
 
