@@ -28,6 +28,7 @@ export { ProgressBar } from "./ProgressBar";
 export { ProgressRing } from "./ProgressRing";
 export { RadioItem } from "./RadioItem";
 export { RefreshControl } from "./RefreshControl";
+export { RetryBanner } from "./RetryBanner";
 export { Screen, TabScreen } from "./Screen";
 export { ScreenLayout, useScreenContentStyle } from "./ScreenLayout";
 export { SearchField } from "./SearchField";

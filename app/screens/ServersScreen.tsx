@@ -10,10 +10,10 @@ import { useLatencies, useServer, useServers } from "@/features/servers/useServe
 import { useUpdateSettings } from "@/features/settings/SettingsProvider";
 import { useConnectionStatus } from "@/features/tunnel/TunnelProvider";
 import { isNetworkError } from "@/lib/errors";
-import { Banner, ErrorState, Screen, SkeletonRows } from "@/ui";
+import { ErrorState, RetryBanner, Screen, SkeletonRows } from "@/ui";
 
 export function ServersScreen(): ReactNode {
-  const { t } = useTranslation(["servers", "common"]);
+  const { t } = useTranslation("servers");
   const navigation = useNavigation();
   const { data: servers, error, isPending, refetch } = useServers();
   const { refetch: measureLatencies } = useLatencies();
@@ -43,11 +43,11 @@ export function ServersScreen(): ReactNode {
         />
       )}
       {error && servers && (
-        <Banner
+        <RetryBanner
           tone="neutral"
           icon="cloud-off-outline"
           message={t("outdated")}
-          action={{ label: t("common:retry"), onPress: refreshServers }}
+          onRetry={refreshServers}
         />
       )}
       {servers && (

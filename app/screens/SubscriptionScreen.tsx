@@ -9,10 +9,10 @@ import { SubscriptionActions } from "@/features/subscription/SubscriptionActions
 import { SubscriptionDetails } from "@/features/subscription/SubscriptionDetails";
 import { useSubscription } from "@/features/subscription/useSubscription";
 import { isNetworkError } from "@/lib/errors";
-import { Banner, ErrorState, Screen, SkeletonRows } from "@/ui";
+import { ErrorState, RetryBanner, Screen, SkeletonRows } from "@/ui";
 
 export function SubscriptionScreen(): ReactNode {
-  const { t } = useTranslation(["subscription", "common"]);
+  const { t } = useTranslation("subscription");
   const { data: summary, error, isPending, refetch } = useSubscription();
 
   return (
@@ -24,11 +24,11 @@ export function SubscriptionScreen(): ReactNode {
       {summary && (
         <>
           {error && (
-            <Banner
+            <RetryBanner
               tone="neutral"
               icon="cloud-off-outline"
               message={t("cached")}
-              action={{ label: t("common:retry"), onPress: () => void refetch() }}
+              onRetry={() => void refetch()}
             />
           )}
           <PastDueBanner />

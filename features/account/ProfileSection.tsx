@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { useProfile } from "@/features/auth/AuthProvider";
 import { NameSheet } from "@/features/auth/NameSheet";
 import { useErrorMessage } from "@/lib/i18n/useErrorMessage";
-import { Banner, List, ListItem, Section } from "@/ui";
+import { List, ListItem, RetryBanner, Section } from "@/ui";
 
 import { useAccount, useUpdateAccount } from "./useAccount";
 
 export function ProfileSection(): ReactNode {
-  const { t } = useTranslation(["account", "common"]);
+  const { t } = useTranslation("account");
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const profile = useProfile();
@@ -23,10 +23,10 @@ export function ProfileSection(): ReactNode {
   return (
     <>
       {error && (
-        <Banner
+        <RetryBanner
           tone="warning"
           message={getErrorMessage(error)}
-          action={{ label: t("common:retry"), onPress: () => void refetch() }}
+          onRetry={() => void refetch()}
         />
       )}
       <Section title={t("sections.profile")}>

@@ -7,11 +7,11 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { isNetworkError } from "@/lib/errors";
 import { spacing } from "@/theme";
 import {
-  Banner,
   ChipGroup,
   EmptyState,
   ErrorState,
   RefreshControl,
+  RetryBanner,
   useScreenContentStyle,
 } from "@/ui";
 
@@ -63,16 +63,10 @@ function ListPlaceholder({ feed, filter, onFilterChange }: PostListProps): React
 }
 
 function ListFooter({ feed }: Pick<PostListProps, "feed">): ReactNode {
-  const { t } = useTranslation(["blog", "ui"]);
+  const { t } = useTranslation("blog");
   if (feed.isLoadingNextPage) return <PostSkeleton />;
   if (!feed.hasNextPageFailed) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={t("nextPageFailed")}
-      action={{ label: t("ui:retry"), onPress: feed.loadNextPage }}
-    />
-  );
+  return <RetryBanner tone="warning" message={t("nextPageFailed")} onRetry={feed.loadNextPage} />;
 }
 
 export function PostList(props: PostListProps): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isNetworkError } from "@/lib/errors";
-import { Banner, Card, EmptyState, ErrorState, Section, SkeletonRows } from "@/ui";
+import { Card, EmptyState, ErrorState, RetryBanner, Section, SkeletonRows } from "@/ui";
 
 import { CheckCard } from "./CheckCard";
 import { type BreachCheck, useBreachChecks } from "./useBreachChecks";
@@ -15,7 +15,7 @@ interface CheckResultsProps {
 }
 
 export function CheckResults({ newCheck, onNewCheckDeleted }: CheckResultsProps): ReactNode {
-  const { t } = useTranslation(["breach", "ui"]);
+  const { t } = useTranslation("breach");
   const { data, error, isPending, refetch } = useBreachChecks();
   const checks = data?.checks ?? [];
   const otherChecks = checks.filter(({ id }) => id !== newCheck?.id);
@@ -35,11 +35,11 @@ export function CheckResults({ newCheck, onNewCheckDeleted }: CheckResultsProps)
           {isPending && <SkeletonRows rowCount={2} />}
           {error && !data && <ErrorState offline={isNetworkError(error)} onRetry={refetch} />}
           {error && data && (
-            <Banner
+            <RetryBanner
               tone="neutral"
               icon="cloud-off-outline"
               message={t("saved.outdated")}
-              action={{ label: t("ui:retry"), onPress: refetch }}
+              onRetry={refetch}
             />
           )}
           {data?.checks.length === 0 && (

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useConnectionStatus, useSystemStatus } from "@/features/tunnel/TunnelProvider";
 import { useStateAppearance } from "@/features/tunnel/useStateAppearance";
 import { useIsScreenVisible } from "@/features/tunnel/visibility";
-import { Banner, List, ListItem, Section } from "@/ui";
+import { List, ListItem, RetryBanner, Section } from "@/ui";
 
 import { useNetworkInfo } from "./useNetworkInfo";
 
@@ -31,7 +31,7 @@ function PublicAddressRow({ address }: { address: string }): ReactNode {
 }
 
 export function ConnectionDetails(): ReactNode {
-  const { t } = useTranslation(["monitor", "common"]);
+  const { t } = useTranslation("monitor");
   const { state, resolver } = useConnectionStatus();
   const { networkType, wifiSecurity, isPrivateDnsStrict } = useSystemStatus();
   const { label, tone, icon } = useStateAppearance();
@@ -51,11 +51,7 @@ export function ConnectionDetails(): ReactNode {
   return (
     <Section title={t("details.title")}>
       {isError && (
-        <Banner
-          tone="neutral"
-          message={t("details.error")}
-          action={{ label: t("common:retry"), onPress: () => void refetch() }}
-        />
+        <RetryBanner tone="neutral" message={t("details.error")} onRetry={() => void refetch()} />
       )}
       <List>
         <ListItem icon={icon} tone={tone} title={label} subtitle={getExitSummary()} />

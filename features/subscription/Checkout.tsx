@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useContactSupport } from "@/features/help/useContactSupport";
 import { useErrorMessage } from "@/lib/i18n/useErrorMessage";
-import { Banner, Button, Inline, SkeletonRows, Text } from "@/ui";
+import { Banner, Button, Inline, RetryBanner, SkeletonRows, Text } from "@/ui";
 
 import { PlanPicker } from "./PlanPicker";
 import { type CheckoutState, useCheckout } from "./useCheckout";
@@ -22,7 +22,7 @@ function hasStoreSubscription({
 }
 
 function Offer({ checkout }: { checkout: CheckoutState }): ReactNode {
-  const { t } = useTranslation(["subscription", "common"]);
+  const { t } = useTranslation("subscription");
   const contactSupport = useContactSupport();
   const { billingStatus, plansQuery, pendingAction, startAction } = checkout;
 
@@ -39,10 +39,10 @@ function Offer({ checkout }: { checkout: CheckoutState }): ReactNode {
   if (plansQuery.isPending) return <SkeletonRows rowCount={2} />;
   if (!plansQuery.data?.length) {
     return (
-      <Banner
+      <RetryBanner
         tone="warning"
         message={t("plansError")}
-        action={{ label: t("common:retry"), onPress: () => void plansQuery.refetch() }}
+        onRetry={() => void plansQuery.refetch()}
       />
     );
   }
