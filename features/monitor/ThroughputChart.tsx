@@ -9,7 +9,8 @@ import { useFormatter } from "@/lib/format";
 import { spacing, type Tone, useTheme } from "@/theme";
 import { Card, getDirectionSign, Grid, Icon, type IconName, Section, Text } from "@/ui";
 
-import { buildLinePath, SAMPLE_COUNT, type ThroughputSample } from "./throughput";
+import { buildLinePath } from "./linePath";
+import { SAMPLE_COUNT, type ThroughputSample } from "./throughput";
 import { useThroughput } from "./useThroughput";
 
 const CHART_WIDTH = 320;

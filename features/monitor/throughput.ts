@@ -1,4 +1,4 @@
-/** Derives transfer rates from the session's byte counts, and turns them into a chart line. */
+/** Derives transfer rates from the session's byte counts. */
 
 import type { ActiveSession } from "@/modules/vpn-tunnel/types";
 
@@ -18,16 +18,4 @@ export function computeSample(previous: ActiveSession, current: ActiveSession): 
     download: (current.bytes_in - previous.bytes_in) / elapsedSeconds,
     upload: (current.bytes_out - previous.bytes_out) / elapsedSeconds,
   };
-}
-
-/** An SVG path through `points`. Each curve is level at both ends, so it never overshoots. */
-export function buildLinePath(points: { x: number; y: number }[]): string {
-  return points
-    .map(({ x, y }, index) => {
-      const previous = points[index - 1];
-      if (previous === undefined) return `M${x} ${y}`;
-      const middleX = (previous.x + x) / 2;
-      return `C${middleX} ${previous.y} ${middleX} ${y} ${x} ${y}`;
-    })
-    .join("");
 }
