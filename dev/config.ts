@@ -5,7 +5,8 @@ import { NativeModules, Platform } from "react-native";
 import { version } from "@/package.json";
 import type { ConfigService } from "@/services/config.service";
 
-const API_PORT = 8000;
+/** dev/start.ts copies the backend's PORT to this variable. */
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT || "8000";
 
 /** A phone cannot reach `localhost`, but it can reach the host that served its bundle. */
 function getMetroHostname(): string {

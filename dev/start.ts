@@ -31,7 +31,7 @@ function startMetro(): void {
   superviseChild(
     spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
       stdio: "inherit",
-      env: { ...EXPO_ENVIRONMENT, ...process.env },
+      env: { ...EXPO_ENVIRONMENT, ...process.env, EXPO_PUBLIC_API_PORT: process.env.PORT },
     }),
   );
 }
