@@ -180,6 +180,7 @@ export default function createConfig(): ExpoConfig {
       ],
       "expo-background-task",
       ["expo-local-authentication", { faceIDPermission: FACE_ID_DESCRIPTIONS.en }],
+      // `supportsRTL` stays unset: with it, iOS resets the direction to the phone's at each start.
       ["expo-localization", { supportedLocales: Object.keys(FACE_ID_DESCRIPTIONS) }],
       ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR }],
       "expo-secure-store",
