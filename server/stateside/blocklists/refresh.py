@@ -3,7 +3,7 @@
 import logging
 import math
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from stateside.blocklists.download import Download, RejectedListError, download_list
 from stateside.blocklists.models import BlocklistDownload, PublishedBlocklist
@@ -15,6 +15,7 @@ from stateside.clock import get_today
 from stateside.context import get_settings
 from stateside.events import emit_blocklists_changed
 from stateside.extensions import db
+from stateside.transactions import acquire_lock
 
 # A download with less than this share of the previous domain count is treated as truncated.
 MIN_RETAINED_RATIO = 0.5
@@ -28,8 +29,7 @@ def refresh_blocklists(*, force: bool = False) -> list[BlocklistSource]:
     Phishing sources are due on every call and the others once a day. `force` makes every source
     due and accepts a shrunken download.
     """
-    # Serializes refreshes across processes until the commit.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("refresh_blocklists"))))
+    acquire_lock("refresh-blocklists")
     previous_versions = _list_referenced_versions()
     sources = get_settings().blocklist_sources
     _delete_obsolete_downloads(sources)
