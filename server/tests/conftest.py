@@ -14,8 +14,11 @@ from dev.environment import (
     create_settings,
     get_redis_url,
 )
+from dev.object_storage import run_object_storage
 from stateside.app import create_app
 from stateside.extensions import db
+from tests.authorization import create_user_headers
+from tests.factories import UserFactory
 
 
 @dataclass(frozen=True)
@@ -44,6 +47,12 @@ def database_url():
             flask_migrate.upgrade()
             db.engine.dispose()
         yield url
+
+
+@pytest.fixture(scope="module")
+def storage_environment():
+    with run_object_storage() as environment:
+        yield environment
 
 
 @pytest.fixture
@@ -83,6 +92,16 @@ def app(settings, clients):
 @pytest.fixture
 def client(app):
     return IsolatedClient(app, app.response_class)
+
+
+@pytest.fixture
+def user(app):
+    return UserFactory()
+
+
+@pytest.fixture
+def headers(user):
+    return create_user_headers(user)
 
 
 @pytest.fixture

@@ -16,11 +16,6 @@ def user(app):
     return UserFactory(email="ada@example.com", display_name="Ada", language=Language.FRENCH)
 
 
-@pytest.fixture
-def headers(user):
-    return create_user_headers(user)
-
-
 def change_password(client, headers, current_password=PASSWORD):
     body = {"current_password": current_password, "new_password": NEW_PASSWORD}
     return client.post("/account/password", json=body, headers=headers)

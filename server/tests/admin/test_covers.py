@@ -8,19 +8,12 @@ from unittest.mock import Mock
 import pytest
 from PIL import Image
 
-from dev.object_storage import run_object_storage
 from stateside.clients.object_storage import ObjectStorageError
 from stateside.posts.cover_images import COVER_SIZE, MAX_UPLOAD_BYTES
 from stateside.posts.covers import store_cover
 from tests.posts.factories import PostFactory
 from tests.posts.images import create_image_file, encode_image
 from tests.web.browser import submit_form
-
-
-@pytest.fixture(scope="module")
-def storage_environment():
-    with run_object_storage() as environment:
-        yield environment
 
 
 @pytest.fixture

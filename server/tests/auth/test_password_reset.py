@@ -19,11 +19,6 @@ from tests.responses import get_error
 NEW_PASSWORD = "a-new-password"
 
 
-@pytest.fixture
-def user(app):
-    return UserFactory()
-
-
 def request_reset(client, email):
     return client.post("/auth/password-reset", json={"email": email})
 

@@ -7,13 +7,8 @@ from stateside.auth import sessions
 from stateside.auth.passwords import verify_password
 from stateside.devices.service import list_devices
 from tests.authorization import create_user_headers
-from tests.factories import PASSWORD, DeviceFactory, UserFactory
+from tests.factories import PASSWORD, DeviceFactory
 from tests.responses import get_error
-
-
-@pytest.fixture
-def user(app):
-    return UserFactory()
 
 
 @pytest.fixture

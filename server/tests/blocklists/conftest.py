@@ -5,15 +5,7 @@ import json
 import pytest
 from werkzeug import Response
 
-from dev.object_storage import run_object_storage
-
 CATEGORY_BY_LIST_NAME = {"ads": "ads", "more-ads": "ads", "phishing": "phishing"}
-
-
-@pytest.fixture(scope="module")
-def object_storage_environment():
-    with run_object_storage() as environment:
-        yield environment
 
 
 @pytest.fixture
@@ -39,14 +31,14 @@ def served_lists(httpserver):
 
 
 @pytest.fixture
-def environment(environment, object_storage_environment, httpserver, served_lists):
+def environment(environment, storage_environment, httpserver, served_lists):
     sources = [
         {"name": name, "category": category, "url": httpserver.url_for(f"/{name}")}
         for name, category in CATEGORY_BY_LIST_NAME.items()
     ]
     return {
         **environment,
-        **object_storage_environment,
+        **storage_environment,
         "BLOCKLIST_SOURCES": json.dumps(sources),
         "PUBLIC_URL": "https://api.stateside.example",
     }

@@ -1,12 +1,10 @@
-"""An in-memory breach source, and a signed-in user."""
+"""An in-memory breach source, and a function that checks an address as a signed-in user."""
 
 from dataclasses import replace
 
 import pytest
 
 from stateside.clients.breach_source import SourceBreach
-from tests.authorization import create_user_headers
-from tests.factories import UserFactory
 
 
 class FakeBreachSource:
@@ -40,16 +38,6 @@ def source():
 @pytest.fixture
 def clients(clients, source):
     return replace(clients, breach_source=source)
-
-
-@pytest.fixture
-def user(app):
-    return UserFactory()
-
-
-@pytest.fixture
-def headers(user):
-    return create_user_headers(user)
 
 
 @pytest.fixture

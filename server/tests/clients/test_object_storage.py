@@ -5,7 +5,6 @@ from uuid import uuid4
 
 import pytest
 
-from dev.object_storage import run_object_storage
 from stateside.clients.object_storage import (
     CHUNK_SIZE_BYTES,
     ObjectNotFoundError,
@@ -22,12 +21,6 @@ def create_storage(environment):
         access_key_id=environment["S3_ACCESS_KEY_ID"],
         secret_access_key=environment["S3_SECRET_ACCESS_KEY"],
     )
-
-
-@pytest.fixture(scope="module")
-def storage_environment():
-    with run_object_storage() as environment:
-        yield environment
 
 
 @pytest.fixture

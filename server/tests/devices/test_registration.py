@@ -12,20 +12,9 @@ from stateside.devices.models import device_address_sequence
 from stateside.devices.service import list_devices
 from stateside.extensions import db
 from stateside.wireguard import FIRST_DEVICE_ADDRESS, LAST_DEVICE_ADDRESS
-from tests.authorization import create_user_headers
 from tests.concurrency import send_concurrently
-from tests.factories import DeviceFactory, UserFactory
+from tests.factories import DeviceFactory
 from tests.responses import get_error, get_field_errors
-
-
-@pytest.fixture
-def user(app):
-    return UserFactory()
-
-
-@pytest.fixture
-def headers(user):
-    return create_user_headers(user)
 
 
 def register_device(client, headers, **overrides):

@@ -7,15 +7,10 @@ import pytest
 from stateside.accounts.service import replace_password
 from stateside.auth.passwords import verify_password
 from stateside.auth.reset_tokens import create_reset_token
-from tests.factories import PASSWORD, UserFactory
+from tests.factories import PASSWORD
 from tests.web.browser import is_signed_in, sign_in, submit_form
 
 NEW_PASSWORD = "new-password"
-
-
-@pytest.fixture
-def user(app):
-    return UserFactory()
 
 
 @pytest.fixture

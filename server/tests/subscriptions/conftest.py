@@ -7,7 +7,6 @@ import pytest
 from stateside.clients.store import Store
 from stateside.clock import get_now
 from tests.authorization import create_user_headers
-from tests.factories import UserFactory
 from tests.subscriptions.local_app_store import LocalAppStore
 from tests.subscriptions.local_google_play import LocalGooglePlay
 
@@ -32,11 +31,6 @@ def clients(clients, google_play, app_store):
 @pytest.fixture
 def now():
     return get_now().replace(microsecond=0)
-
-
-@pytest.fixture
-def user(app):
-    return UserFactory()
 
 
 @pytest.fixture
