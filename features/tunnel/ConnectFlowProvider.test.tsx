@@ -141,6 +141,17 @@ describe("access", () => {
     expect(await findStateLabel("Connected")).toBeOnTheScreen();
   });
 
+  it("connects without the API although the stored profile is corrupt", async () => {
+    const services = await createConsentedServices();
+    services.secureStorage.items.set("profile", "{");
+    services.fakeApi.setError("GET /account", 503, "service_unavailable");
+    await restartWithoutApi(services);
+
+    await pressButton("Connect");
+
+    expect(await findStateLabel("Connected")).toBeOnTheScreen();
+  });
+
   it("lets the gateway decide when an expired plan cannot be refreshed", async () => {
     const services = await createConsentedServices();
     services.fakeApi.setResponse("GET /subscription", EXPIRED_SUBSCRIPTION);

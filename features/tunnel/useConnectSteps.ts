@@ -3,7 +3,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { useProfile } from "@/features/auth/AuthProvider";
 import { useRegistration } from "@/features/devices/RegistrationProvider";
 import { useRegisterDevice } from "@/features/devices/useRegisterDevice";
 import { getServersQuery } from "@/features/servers/useServers";
@@ -34,11 +33,10 @@ interface ConnectSteps {
 
 export function useConnectSteps(): ConnectSteps {
   const { t } = useTranslation("tunnel");
-  const { api, tunnel } = useServices();
+  const { api, session, tunnel } = useServices();
   const queryClient = useQueryClient();
   const store = useTunnelStore();
   const settingsStore = useSettingsStore();
-  const profile = useProfile();
   const registration = useRegistration();
   const registerDevice = useRegisterDevice();
 
@@ -57,13 +55,13 @@ export function useConnectSteps(): ConnectSteps {
   }
 
   async function loadPrerequisites(): Promise<Prerequisites> {
-    if (profile === null) throw new Error("Connect requires a signed-in profile");
+    const accountId = await session.getAccountId();
     if (!(await isAccessAllowed())) {
       throw new AppError("subscription_required", "The account has no access");
     }
     const { assigned_ip } = registration ?? (await registerDevice());
     const servers = await queryClient.ensureQueryData(getServersQuery(api));
-    return { accountId: profile.id, assignedIp: assigned_ip, servers };
+    return { accountId, assignedIp: assigned_ip, servers };
   }
 
   function sendConnectRequest(prerequisites: Prerequisites): Promise<void> {
