@@ -25,12 +25,6 @@ const environment = z
   })
   .parse(process.env);
 
-/** A connection from before Connect would keep its old source address, so none is reused. */
-function fetchOnNewConnection(url, init) {
-  const headers = { ...Object.fromEntries(new Headers(init.headers)), connection: "close" };
-  return nodeFetch(url, { ...init, headers });
-}
-
 async function connectFromHome() {
   await openTab("Home");
   await pressButton("Connect");
@@ -53,7 +47,7 @@ beforeEach(async () => {
   const services = createTestServices({ signedIn: false });
   const apiServices = createApiServices({
     apiUrl: environment.STATESIDE_API_URL,
-    fetch: fetchOnNewConnection,
+    fetch: nodeFetch,
     secureStorage: services.secureStorage,
   });
   await renderApp({ ...services, ...apiServices, tunnel });
